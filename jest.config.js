@@ -1,0 +1,31 @@
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@gorhom",
+  "@shopify/flash-list",
+  "gifted-charts-core",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/__tests__/**/*.test.js"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    moduleNameMapper: {
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // The first test of a route file also transforms and loads the whole app.
+  testTimeout: 120_000,
+};
