@@ -1,0 +1,20 @@
+const KEY_PREFIX = "morrow:";
+
+export const PENDING_TRANSACTION_KEY = `${KEY_PREFIX}pendingTransaction`;
+
+export function isAppKey(key) {
+  return key.startsWith(KEY_PREFIX);
+}
+
+export function getCollectionKey(collectionName) {
+  return `${KEY_PREFIX}${collectionName}`;
+}
+
+export function getChunkKeyPrefix(key) {
+  return `${key}:chunk:`;
+}
+
+/** The key that holds a copy of the damaged value of `key`. */
+export function getQuarantineKey(key, quarantineId) {
+  return key.replace(KEY_PREFIX, `${KEY_PREFIX}damaged:${quarantineId}:`);
+}
