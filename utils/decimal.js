@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
 /** Division truncates at 20 decimals, so that a later `round` is the only rounding. */
 export const Decimal = Big();
