@@ -3,8 +3,9 @@ import { getNumberFormat } from "./locale";
 
 const UNGROUPED_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d*([.,])\d{3}$/;
-// Groups of two digits before the last group are Indian grouping.
-const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
+// Groups of two digits before the last group are Indian grouping. Swiss locales group with an
+// apostrophe, and Arabic ones with U+066C.
+const GROUPED_NUMBER = /^[1-9]\d{0,2}([.,'’\u066c])(?:\d{2,3}\1)*\d{3}(?:(?!\1)[.,]\d*)?$/;
 
 // Arabic and Persian keypads type their own digits, whose code points end in the digit's value.
 function convertToAsciiDigits(text) {
@@ -23,7 +24,7 @@ function findGroupingSeparator(text, locale) {
 
 /** Parses a typed non-negative number. Returns null when `text` is not one. */
 export function parseNumberInput(text, locale) {
-  const compactText = convertToAsciiDigits(text).replace(/[\s'’]/g, "");
+  const compactText = convertToAsciiDigits(text).replace(/\s/g, "");
   const separator = findGroupingSeparator(compactText, locale);
   const ungroupedText = separator ? compactText.replaceAll(separator, "") : compactText;
   if (!UNGROUPED_NUMBER.test(ungroupedText)) return null;
