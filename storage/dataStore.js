@@ -19,16 +19,18 @@ export function createDataStore(storage) {
   const enqueue = pLimit(1);
 
   async function load() {
+    const previousFailures = state
+      .getState()
+      .failures.filter(({ collectionName }) => collectionName !== "pendingTransaction");
     try {
       await writer.replayPendingTransaction();
     } catch (error) {
-      state.setState({
-        status: "failed",
-        failures: [describeFailure("pendingTransaction", error)],
-      });
+      // No collection was read, so `previousFailures` still apply.
+      const failures = [describeFailure("pendingTransaction", error), ...previousFailures];
+      state.setState({ status: "failed", failures });
       return;
     }
-    state.setState(await readCollections(storage, state.getState().failures));
+    state.setState(await readCollections(storage, previousFailures));
   }
 
   async function saveChanges(changes) {

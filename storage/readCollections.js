@@ -11,14 +11,17 @@ export function describeFailure(collectionName, error) {
 
 async function readUserCollection(storage, collectionName, previousFailures) {
   const key = getCollectionKey(collectionName);
-  const data = await readEnvelope(storage, key, userCollectionSchemas[collectionName]);
-  if (data !== null) return data;
-
-  // On iOS, the read after a failed read returns null although the value exists.
-  const wasUnreadable = previousFailures.some(
-    (failure) => failure.collectionName === collectionName && failure.reason === "unreadable",
-  );
-  throw new StorageReadError(key, wasUnreadable ? "unreadable" : "missing");
+  try {
+    const data = await readEnvelope(storage, key, userCollectionSchemas[collectionName]);
+    if (data === null) throw new StorageReadError(key, "missing");
+    return data;
+  } catch (error) {
+    // On iOS, the read after a failed read returns null although the value or chunk exists.
+    const wasUnreadable = previousFailures.some(
+      (failure) => failure.collectionName === collectionName && failure.reason === "unreadable",
+    );
+    throw wasUnreadable ? new StorageReadError(key, "unreadable") : error;
+  }
 }
 
 // The entitlement is only a cache, so a damaged one means free.

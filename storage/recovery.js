@@ -2,6 +2,7 @@ import { createDefaultCollections } from "../utils/initialData";
 import { createId } from "../utils/records";
 import { listChunkKeys } from "./chunkedValues";
 import { getCollectionKey, getQuarantineKey, isAppKey } from "./keys";
+import { StorageReadError } from "./storageReadError";
 
 /** Returns JSON that maps each of the app's keys to its raw text, or to null if unreadable. */
 export async function dumpStoredText(storage) {
@@ -30,13 +31,16 @@ export async function quarantineCollections(storage, failures) {
     throw new Error(`Cannot quarantine failures ${JSON.stringify(failures)}`);
   }
   const quarantineId = createId();
-  const names = failures.map(({ collectionName }) => collectionName);
-  for (const collectionKey of names.map(getCollectionKey)) {
+  for (const { collectionName, reason } of failures) {
+    const collectionKey = getCollectionKey(collectionName);
     for (const key of [collectionKey, ...(await listChunkKeys(storage, collectionKey))]) {
       const text = await storage.getItem(key);
+      // A corrupt value exists, so null is what iOS returns after a failed read.
+      if (text === null && reason === "corrupt") throw new StorageReadError(key, "unreadable");
       if (text !== null) await storage.setItem(getQuarantineKey(key, quarantineId), text);
     }
   }
   const defaultCollections = createDefaultCollections();
+  const names = failures.map(({ collectionName }) => collectionName);
   return Object.fromEntries(names.map((name) => [name, defaultCollections[name]]));
 }

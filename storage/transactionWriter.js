@@ -5,6 +5,7 @@ import { removeValue } from "./chunkedValues";
 import { readEnvelope, writeEnvelope } from "./envelope";
 import { getCollectionKey, isAppKey, PENDING_TRANSACTION_KEY } from "./keys";
 import { changesSchema } from "./schemas";
+import { StorageReadError } from "./storageReadError";
 
 const transactionSchema = v.object({ changes: changesSchema, removesAllKeys: v.boolean() });
 const EMPTY_TRANSACTION = { changes: {}, removesAllKeys: false };
@@ -25,6 +26,9 @@ export function createTransactionWriter(storage) {
   // Non-null while the pending key may exist. Any later write finishes this transaction first,
   // because a replay at the next launch would overwrite that write.
   let unfinishedTransaction = null;
+  // True while the pending key holds a transaction that could not be read. The collections may be
+  // half-applied, so only a successful read or a superseding commit clears it.
+  let hasUnreadTransaction = false;
 
   async function finishTransaction() {
     if (unfinishedTransaction === null) return;
@@ -35,8 +39,9 @@ export function createTransactionWriter(storage) {
 
   async function commitTransaction(transaction) {
     // A rejected write can still reach the disk, so the key is removed in that case too.
-    unfinishedTransaction ??= EMPTY_TRANSACTION;
+    if (!hasUnreadTransaction) unfinishedTransaction ??= EMPTY_TRANSACTION;
     await writeEnvelope(storage, PENDING_TRANSACTION_KEY, transaction);
+    hasUnreadTransaction = false;
     unfinishedTransaction = transaction;
     try {
       await finishTransaction();
@@ -45,8 +50,20 @@ export function createTransactionWriter(storage) {
     }
   }
 
+  async function readPendingTransaction() {
+    const hasPreviousReadFailed = hasUnreadTransaction;
+    hasUnreadTransaction ||= (await storage.getAllKeys()).includes(PENDING_TRANSACTION_KEY);
+    const transaction = await readEnvelope(storage, PENDING_TRANSACTION_KEY, transactionSchema);
+    // On iOS, the read after a failed read returns null although the value exists.
+    if (transaction === null && hasPreviousReadFailed) {
+      throw new StorageReadError(PENDING_TRANSACTION_KEY, "unreadable");
+    }
+    hasUnreadTransaction = false;
+    return transaction;
+  }
+
   async function replayPendingTransaction() {
-    unfinishedTransaction = await readEnvelope(storage, PENDING_TRANSACTION_KEY, transactionSchema);
+    unfinishedTransaction = await readPendingTransaction();
     await finishTransaction();
   }
 
