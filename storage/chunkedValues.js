@@ -54,15 +54,27 @@ export async function readValue(storage, key) {
   return chunks.join("");
 }
 
-/** Atomic: the previous value stays readable until the single write of `key` succeeds. */
-export async function writeValue(storage, key, text) {
-  const chunks = text.length > MAX_VALUE_CODE_UNITS ? splitIntoChunks(text) : [];
+/** Returns the new keys that hold `chunks`. */
+async function writeChunks(storage, key, chunks) {
   const generationId = createId();
   const chunkKeys = chunks.map((_, index) => `${getChunkKeyPrefix(key)}${generationId}:${index}`);
-  for (const [index, chunk] of chunks.entries()) {
-    await storage.setItem(chunkKeys[index], chunk);
+  try {
+    for (const [index, chunk] of chunks.entries()) {
+      await storage.setItem(chunkKeys[index], chunk);
+    }
+  } catch (error) {
+    // On a full disk, partial chunks would occupy the space that smaller writes need.
+    await Promise.allSettled(chunkKeys.map((chunkKey) => storage.removeItem(chunkKey)));
+    throw error;
   }
-  await storage.setItem(key, chunks.length > 0 ? JSON.stringify({ chunkKeys }) : text);
+  return chunkKeys;
+}
+
+/** Atomic: the previous value stays readable until the single write of `key` succeeds. */
+export async function writeValue(storage, key, text) {
+  const isChunked = text.length > MAX_VALUE_CODE_UNITS;
+  const chunkKeys = isChunked ? await writeChunks(storage, key, splitIntoChunks(text)) : [];
+  await storage.setItem(key, isChunked ? JSON.stringify({ chunkKeys }) : text);
   await removeUnusedChunks(storage, key, chunkKeys);
 }
 
