@@ -6,6 +6,7 @@ import { SCHEMA_VERSION, timestampSchema, userCollectionSchemas } from "./schema
 
 const APP_NAME = "Morrow";
 const FILE_ADVICE = "Choose the .json file that Morrow exported.";
+const MAX_QUOTED_VALUE_LENGTH = 40;
 
 const backupSchema = v.object({ exportedAt: timestampSchema, ...userCollectionSchemas });
 
@@ -22,7 +23,7 @@ function describeInvalidJson(text) {
     return `This is the CSV spreadsheet, which holds only check-ins. ${FILE_ADVICE}`;
   }
   if (text.startsWith("{")) {
-    return "This file is cut short or damaged. Try saving or sending the backup again.";
+    return "This file is cut short or damaged, so it isn’t valid JSON. Try saving or sending the backup again.";
   }
   return `This file isn’t JSON text in UTF-8. ${FILE_ADVICE}`;
 }
@@ -31,8 +32,15 @@ function describeIssue(issue) {
   const path = v.getDotPath(issue);
   const isCollectionCheck = issue.kind === "validation" && path in userCollectionSchemas;
   if (isCollectionCheck) return `This backup is damaged. ${issue.message}`;
-  const problem = issue.input === undefined ? "is missing" : "has a value that Morrow can’t use";
-  return `This backup is damaged. Its field “${path}” ${problem}.`;
+  if (issue.input === undefined) return `This backup is damaged. Its field “${path}” is missing.`;
+  const value = typeof issue.input === "number" ? String(issue.input) : JSON.stringify(issue.input);
+  const valueSuffix = value.length <= MAX_QUOTED_VALUE_LENGTH ? `: ${value}` : "";
+  return `This backup is damaged. Its field “${path}” has a value that Morrow can’t use${valueSuffix}.`;
+}
+
+function hasUnlockWithoutStreak({ streaks, milestoneUnlocks }) {
+  const streakIds = new Set(streaks.map(({ id }) => id));
+  return milestoneUnlocks.some(({ streakId }) => !streakIds.has(streakId));
 }
 
 /** Returns `{ exportedAt, collections }`, without the entitlement. Throws a BackupError. */
@@ -55,6 +63,9 @@ export function parseBackup(fileText) {
   const result = v.safeParse(backupSchema, json.output, { abortEarly: true });
   if (!result.success) throw new BackupError(describeIssue(result.issues[0]));
   const { exportedAt, ...collections } = result.output;
+  if (hasUnlockWithoutStreak(collections)) {
+    throw new BackupError("This backup is damaged. One of its badges belongs to a missing streak.");
+  }
   return { exportedAt, collections };
 }
 

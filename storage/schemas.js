@@ -17,7 +17,8 @@ const id = v.pipe(v.string(), v.nonEmpty());
 export const timestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
+  // Date.parse alone would read February 31 as a day in March.
+  v.check((text) => isDateKey(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))),
 );
 
 function createIntegerSchema(range) {
@@ -61,6 +62,12 @@ function areStreaksDisjoint(streaks) {
   return streaks
     .slice(1)
     .every((streak, index) => Date.parse(streak.startAt) >= getEndInstant(streaks[index]));
+}
+
+function areUnlocksUnique(unlocks) {
+  return (
+    new Set(unlocks.map(({ days, streakId }) => `${days}:${streakId}`)).size === unlocks.length
+  );
 }
 
 const streaksSchema = v.pipe(
@@ -113,13 +120,16 @@ export const userCollectionSchemas = {
     text: createTextSchema(MAX_LENGTHS.distraction),
     order: v.pipe(v.number(), v.finite()),
   }),
-  milestoneUnlocks: v.array(
-    v.object({
-      days: v.picklist(MILESTONES.map(({ days }) => days)),
-      unlockedAt: timestampSchema,
-      streakId: id,
-      celebratedAt: v.nullable(timestampSchema),
-    }),
+  milestoneUnlocks: v.pipe(
+    v.array(
+      v.object({
+        days: v.picklist(MILESTONES.map(({ days }) => days)),
+        unlockedAt: timestampSchema,
+        streakId: id,
+        celebratedAt: v.nullable(timestampSchema),
+      }),
+    ),
+    v.check(areUnlocksUnique, "One of its streaks has the same badge twice."),
   ),
   goals: v.pipe(
     createRecordsSchema({
@@ -140,6 +150,7 @@ export const entitlementSchema = v.object({
 });
 
 /** Any subset of the collections, by name. */
-export const changesSchema = v.partial(
-  v.strictObject({ ...userCollectionSchemas, entitlement: entitlementSchema }),
+export const changesSchema = v.pipe(
+  v.partial(v.strictObject({ ...userCollectionSchemas, entitlement: entitlementSchema })),
+  v.check((changes) => !Object.values(changes).includes(undefined), "A collection is undefined"),
 );
