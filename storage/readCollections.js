@@ -25,7 +25,7 @@ async function readUserCollection(storage, collectionName, previousFailures) {
 }
 
 // The entitlement is only a cache, so a damaged one means free.
-function readEntitlement(storage) {
+export function readEntitlement(storage) {
   const key = getCollectionKey("entitlement");
   return readEnvelope(storage, key, entitlementSchema).catch(() => null);
 }

@@ -11,6 +11,7 @@ const DATE_STYLES = {
   longWithYear: { day: "numeric", month: "long", year: "numeric" },
   full: { weekday: "long", day: "numeric", month: "long" },
   fullWithYear: { weekday: "long", day: "numeric", month: "long", year: "numeric" },
+  entry: { weekday: "long", day: "numeric", month: "short" },
   month: { month: "short" },
   monthWithYear: { month: "long", year: "numeric" },
   weekday: { weekday: "long" },
@@ -46,9 +47,11 @@ export function createFormatter({ locale, timeZone, todayKey }) {
 
   /** Uses the largest unit that `durationMs` fills. Pass Math.ceil for time that remains. */
   function formatDuration(durationMs, roundCount = Math.floor) {
-    if (durationMs >= DAY_MS) return formatCount(roundCount(durationMs / DAY_MS), "day");
-    if (durationMs >= HOUR_MS) return formatCount(roundCount(durationMs / HOUR_MS), "hour");
-    return formatCount(roundCount(durationMs / MINUTE_MS), "minute");
+    const minutes = roundCount(durationMs / MINUTE_MS);
+    if (minutes < 60) return formatCount(minutes, "minute");
+    const hours = roundCount(durationMs / HOUR_MS);
+    if (hours < 24) return formatCount(hours, "hour");
+    return formatCount(roundCount(durationMs / DAY_MS), "day");
   }
 
   function formatDate(dateKey, style) {
