@@ -1,0 +1,25 @@
+import { Card } from "./Card";
+import { Icon } from "./Icon";
+import { LiveText } from "./LiveText";
+import { ShrinkToFit } from "./ShrinkToFit";
+import { Text } from "./Text";
+
+/** A live figure, `getText(now)`, over its label. In a wrapping Row, a long figure takes a line. */
+export function MetricTile({ icon, label, getText, variant = "figure", testID, style }) {
+  return (
+    <Card
+      accessible
+      gap="none"
+      padding={icon ? "md" : "lg"}
+      style={[{ flexGrow: 1, maxWidth: "100%" }, style]}
+    >
+      {icon && <Icon name={icon} />}
+      <ShrinkToFit>
+        <LiveText variant={variant} testID={testID} getText={getText} />
+      </ShrinkToFit>
+      <Text variant={icon ? "caption" : "label"} color="textMuted">
+        {label}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,26 @@
+import { spacing } from "../../design";
+import { CircleButton } from "./CircleButton";
+import { TextField } from "./TextField";
+import { Column } from "./Flex";
+
+export function SearchField({ label, value, onChangeText }) {
+  const clearButton = (
+    <Column style={{ marginRight: -spacing.md }}>
+      <CircleButton bare icon="x" label="Clear search" onPress={() => onChangeText("")} />
+    </Column>
+  );
+  return (
+    <TextField
+      hideLabel
+      label={label}
+      placeholder={label}
+      icon="search"
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      accessory={value !== "" && clearButton}
+    />
+  );
+}
