@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+import { useDataStatus } from "../../context/DataContext";
+import { useServices } from "../../context/ServicesContext";
+import { useEntitlementRefresh } from "../../hooks/useEntitlementRefresh";
+import { useProgressRecorder } from "../../hooks/useProgressRecorder";
+
+function DataTasks() {
+  useProgressRecorder();
+  useEntitlementRefresh();
+  return null;
+}
+
+/** Work that belongs to no screen. Nothing is written unless the data has loaded. */
+export function BackgroundTasks() {
+  const { files } = useServices();
+  const status = useDataStatus();
+
+  useEffect(() => {
+    // The next launch tries again.
+    files.removeSharedFiles().catch(() => {});
+  }, [files]);
+
+  return status === "ready" ? <DataTasks /> : null;
+}
