@@ -1,0 +1,13 @@
+import { useLocalSettings } from "../../context/TimeContext";
+import { openCheckIn } from "../check-in/openCheckIn";
+import { Button, MessageCard } from "../ui";
+
+/** A MessageCard whose button opens today's check-in. */
+export function CheckInInvitation(props) {
+  const { todayKey } = useLocalSettings();
+  return (
+    <MessageCard {...props}>
+      <Button label="Check in now" onPress={() => openCheckIn(todayKey)} />
+    </MessageCard>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from "react-native";
+import { useCollection } from "../../context/DataContext";
+import { useFigures } from "../../hooks/useFigures";
+import { MetricTile, Row } from "../ui";
+import { CalendarCard } from "./CalendarCard";
+import { PastStreaks } from "./PastStreaks";
+
+export function Overview() {
+  const figures = useFigures(useCollection("streaks"));
+  const metrics = [
+    { testID: "total-days", label: "days in total", getText: figures.formatTotalDays },
+    { testID: "longest-streak", label: "days, longest streak", getText: figures.formatLongestDays },
+    { testID: "total-money-saved", label: "saved in total", getText: figures.formatTotalMoney },
+    {
+      testID: "streak-money-saved",
+      label: "saved this streak",
+      getText: figures.formatActiveMoney,
+    },
+  ];
+
+  return (
+    <>
+      <Row wrap gap="sm" align="stretch">
+        {metrics.map((metric) => (
+          <MetricTile key={metric.testID} style={styles.tile} {...metric} />
+        ))}
+      </Row>
+      <CalendarCard />
+      <PastStreaks />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { minWidth: "48.5%" } });
