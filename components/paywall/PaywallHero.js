@@ -1,0 +1,15 @@
+import { SunriseHero } from "../artwork/SunriseHero";
+import { CircleButton, Row, Text } from "../ui";
+
+export function PaywallHero({ onClose }) {
+  return (
+    <SunriseHero percent={40} scale={0.7} landscapeHeight={118}>
+      <Row gap="md">
+        <CircleButton icon="x" label="Close" onPress={onClose} />
+        <Text role="heading" variant="figure" grow>
+          Morrow Premium
+        </Text>
+      </Row>
+    </SunriseHero>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { MAX_LENGTHS } from "../../constants/limits";
+import { useServices } from "../../context/ServicesContext";
+import { useDistractions } from "../../hooks/useDistractions";
+import { toggleItem } from "../../utils/arrays";
+import { getLengthError } from "../../utils/text";
+import { AddItemField, Button, CheckRow, CircleButton, Column, ListGroup, Row, Text } from "../ui";
+import { UrgeScreen } from "./UrgeScreen";
+
+export function DistractionsStep({ onComplete }) {
+  const { haptics } = useServices();
+  const { items, typedText, setTypedText, addTypedItem, removeItem } = useDistractions();
+  const [tickedIds, setTickedIds] = useState([]);
+  const [isEditing, setIsEditing] = useState(false);
+
+  function toggleTick(id) {
+    haptics.playSelection();
+    setTickedIds(toggleItem(tickedIds, id));
+  }
+
+  function addTypedItemAndComplete() {
+    if (typedText.trim() !== "") addTypedItem();
+    onComplete();
+  }
+
+  const isTooLong = getLengthError(typedText, MAX_LENGTHS.distraction) !== null;
+  return (
+    <UrgeScreen
+      stepNumber={3}
+      title="Do one small thing."
+      subtitle="Any of these. Tick it off when you have."
+      actions={<Button label="Continue" disabled={isTooLong} onPress={addTypedItemAndComplete} />}
+    >
+      <Column>
+        <ListGroup>
+          {items.map(({ id, text }) => (
+            <Row key={id}>
+              <CheckRow
+                label={text}
+                checked={tickedIds.includes(id)}
+                onToggle={() => toggleTick(id)}
+                style={{ flex: 1 }}
+              />
+              {isEditing && (
+                <CircleButton
+                  bare
+                  icon="trash"
+                  color="danger"
+                  label={`Remove ${text}`}
+                  onPress={() => removeItem(id)}
+                />
+              )}
+            </Row>
+          ))}
+          <Column gap="sm" style={{ paddingVertical: 12 }}>
+            {items.length === 0 && (
+              <Text color="textMuted">Your list is empty. What helps you for five minutes?</Text>
+            )}
+            <AddItemField
+              label="Your own distraction"
+              placeholder="Something of your own"
+              value={typedText}
+              onChangeText={setTypedText}
+              lengthLimit={MAX_LENGTHS.distraction}
+              onAdd={addTypedItem}
+            />
+          </Column>
+        </ListGroup>
+        {items.length > 0 && (
+          <Button
+            variant="plain"
+            label={isEditing ? "Done editing" : "Edit list"}
+            onPress={() => setIsEditing(!isEditing)}
+          />
+        )}
+      </Column>
+    </UrgeScreen>
+  );
+}
