@@ -1,7 +1,7 @@
 /** What each locked state says that premium gives. */
 export const LOCKED_FEATURES = {
   urge: {
-    title: "A guide through the urge",
+    title: "Help, step by step",
     benefits: [
       { icon: "wind", text: "Slow breathing, paced for you" },
       { icon: "listChecks", text: "Small things to do instead" },

@@ -1,8 +1,9 @@
-/** Replaces the event with the same ID, or appends it. `stepsCompleted` never decreases. */
+/** Replaces the event with the same ID, or appends it. A further round loses no progress. */
 export function upsertUrgeEvent(urgeEvents, urgeEvent) {
   const existing = urgeEvents.find(({ id }) => id === urgeEvent.id);
   const stepsCompleted = Math.max(existing?.stepsCompleted ?? 0, urgeEvent.stepsCompleted);
-  return [...urgeEvents.filter((other) => other !== existing), { ...urgeEvent, stepsCompleted }];
+  const passed = urgeEvent.passed ?? existing?.passed ?? null;
+  return [...urgeEvents.filter((other) => other !== existing), { ...urgeEvent, stepsCompleted, passed }];
 }
 
 export function sortDistractions(distractionItems) {

@@ -5,15 +5,16 @@ import { useAppTheme } from "../../context/ThemeContext";
 import { motion } from "../../design";
 import { useAnimatedNumber } from "../../hooks/useAnimatedNumber";
 import { Hills } from "./Hills";
+import { SkyDetails } from "./SkyDetails";
 import { Sun } from "./Sun";
 
 const HILLS_HEIGHT = 122;
 const SUN_SIZE = 216;
-const SUN_TRAVEL = 60;
+const SUN_TRAVEL = 56;
 // `horizon` is the height of the far hill under the sun.
 const SUN_POSITIONS = {
-  right: { left: "77%", horizon: 98 },
-  center: { left: "50%", horizon: 70 },
+  right: { left: "77%", horizon: 106 },
+  center: { left: "50%", horizon: 74 },
 };
 
 /**
@@ -41,6 +42,11 @@ export function Sunrise({ percent, sunPosition = "right", scale = 1, hasGround, 
         <Animated.View style={[styles.sun, sunStyle, elevationStyle]}>
           <Sun size={sunSize} colors={colors} />
         </Animated.View>
+        {hasGround && (
+          <View style={[styles.sun, sunStyle, { marginBottom: SUN_TRAVEL * scale * 0.7 }]}>
+            <SkyDetails size={sunSize} {...theme} />
+          </View>
+        )}
       </LinearGradient>
       <Hills colors={colors} height={HILLS_HEIGHT * scale} hasGround={hasGround} />
     </View>

@@ -7,7 +7,7 @@ import { Sunrise } from "./Sunrise";
 export function SunriseCard({ percent, style, children, ...props }) {
   return (
     <Column gap="sm" style={[styles.card, style]} {...props}>
-      <Sunrise percent={percent} scale={0.8} />
+      <Sunrise percent={percent} />
       {children}
     </Column>
   );
@@ -16,7 +16,7 @@ export function SunriseCard({ percent, style, children, ...props }) {
 const styles = StyleSheet.create({
   card: {
     padding: spacing.xxl,
-    paddingBottom: 150,
+    paddingBottom: 176,
     borderRadius: radius.sheet,
     overflow: "hidden",
   },

@@ -1,16 +1,24 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../../design";
 import { ContentColumn } from "../ui";
 import { Sunrise } from "./Sunrise";
 
-/** A screen's `hero`: `children` on the sky, with `landscapeHeight` kept clear below them. */
-export function SunriseHero({ landscapeHeight, children, ...sunriseProps }) {
+/**
+ * A screen's `hero`: `children` on the sky, with `landscapeHeight` kept clear below them. The sky
+ * takes the screen's spare height, in which `justify` positions the children.
+ */
+export function SunriseHero({ landscapeHeight, justify, children, ...sunriseProps }) {
   return (
-    <View>
+    <View style={styles.hero}>
       <Sunrise hasGround {...sunriseProps} />
-      <ContentColumn style={{ paddingTop: spacing.lg, paddingBottom: landscapeHeight }}>
+      <ContentColumn justify={justify} style={[styles.sky, { paddingBottom: landscapeHeight }]}>
         {children}
       </ContentColumn>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1 },
+  sky: { flexGrow: 1, paddingTop: spacing.lg },
+});

@@ -57,7 +57,7 @@ export function UrgeSlider({ urge, onChange }) {
             thumbSize={28}
             thumbTintColor={colors.accent}
             minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={colors.outline}
+            maximumTrackTintColor={colors.divider}
             onValueChange={changeUrge}
             style={{ height: layout.touchTarget }}
           />

@@ -13,11 +13,7 @@ export function StartPreview({ start }) {
   if (start.error) return null;
 
   return (
-    <SunriseCard
-      accessible
-      percent={elapsedText ? 100 : 20}
-      style={{ flexGrow: 1, maxHeight: 340 }}
-    >
+    <SunriseCard accessible percent={elapsedText ? 70 : 10} style={{ flexGrow: 1, maxHeight: 340 }}>
       <Text variant="eyebrow">{elapsedText ? "Already yours" : "Day one"}</Text>
       <ShrinkToFit>
         <Text variant="display">{elapsedText ?? "Starts now"}</Text>

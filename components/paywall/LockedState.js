@@ -12,7 +12,7 @@ export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss })
   return (
     <Card padding="none" gap="none" style={styles.card}>
       <Column gap="xs" style={styles.banner}>
-        <Sunrise percent={45} scale={0.62} />
+        <Sunrise percent={35} scale={0.8} />
         <Row gap="xs">
           <Icon name="sparkles" color="text" size={15} />
           <Text variant="eyebrow">Premium</Text>
@@ -37,7 +37,7 @@ export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss })
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: "hidden" },
-  banner: { padding: spacing.xl, paddingBottom: 112 },
+  card: { flexGrow: 1, overflow: "hidden" },
+  banner: { flexGrow: 1, padding: spacing.xl, paddingBottom: 140 },
   body: { padding: spacing.xl },
 });

@@ -3,7 +3,7 @@ import { CircleButton, Row, Text } from "../ui";
 
 export function PaywallHero({ onClose }) {
   return (
-    <SunriseHero percent={40} scale={0.7} landscapeHeight={118}>
+    <SunriseHero percent={40} scale={0.75} landscapeHeight={128}>
       <Row gap="md">
         <CircleButton icon="x" label="Close" onPress={onClose} />
         <Text role="heading" variant="figure" grow>

@@ -87,6 +87,7 @@ export function LineChartCard({ field, days, checkIns }) {
             initialSpacing={dayWidth / 2}
             endSpacing={0}
             disableScroll
+            overflowBottom={8}
             color={colors[color]}
             thickness={days.length > 30 ? 1.5 : 2.5}
             strokeLinecap="round"
@@ -95,7 +96,7 @@ export function LineChartCard({ field, days, checkIns }) {
             rulesType="solid"
             rulesColor={colors.divider}
             xAxisColor={colors.divider}
-            xAxisLabelsHeight={12}
+            xAxisLabelsHeight={6}
             yAxisThickness={0}
             yAxisExtraHeight={10}
             yAxisLabelWidth={AXIS_WIDTH}

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useCollection } from "../../context/DataContext";
+import { spacing } from "../../design";
 import { useFigures } from "../../hooks/useFigures";
 import { MetricTile, Row } from "../ui";
 import { CalendarCard } from "./CalendarCard";
@@ -8,7 +9,7 @@ import { PastStreaks } from "./PastStreaks";
 export function Overview() {
   const figures = useFigures(useCollection("streaks"));
   const metrics = [
-    { testID: "total-days", label: "days in total", getText: figures.formatTotalDays },
+    { testID: "total-days", label: "total alcohol-free days", getText: figures.formatTotalDays },
     { testID: "longest-streak", label: "days, longest streak", getText: figures.formatLongestDays },
     { testID: "total-money-saved", label: "saved in total", getText: figures.formatTotalMoney },
     {
@@ -31,4 +32,4 @@ export function Overview() {
   );
 }
 
-const styles = StyleSheet.create({ tile: { minWidth: "48.5%" } });
+const styles = StyleSheet.create({ tile: { minWidth: "48.5%", paddingRight: spacing.sm } });

@@ -9,7 +9,7 @@ import { Card, Column, Row, SectionHeading, Text } from "../ui";
 
 const BAR_THICKNESS = 12;
 // A horizontal BarChart reserves space for axes even when they are hidden; these cancel it.
-const BAR_SHIFT = { shiftX: 0, shiftY: 0 };
+const BAR_SHIFT = { shiftX: -66, shiftY: -40 };
 
 /** One chart for each bar, so that its label can wrap above it. */
 function TriggerBar({ count, highestCount }) {

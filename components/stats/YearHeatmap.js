@@ -10,8 +10,8 @@ import { Legend, Swatch } from "./Legend";
 
 const SHADES = {
   none: { color: "surfaceMuted", opacity: 1 },
-  covered: { color: "accent", opacity: 0.35 },
-  checkIn: { color: "accent", opacity: 1 },
+  covered: { color: "accent", opacity: 0.28 },
+  checkIn: { color: "accent", opacity: 0.65 },
   restart: { color: "success", opacity: 1 },
 };
 

@@ -1,3 +1,4 @@
+import { spacing } from "../../design";
 import { useOpenUrl } from "../../hooks/useOpenUrl";
 import { Button, Card, Column, Text } from "../ui";
 
@@ -11,7 +12,7 @@ export function HelplineCard({ helpline, prominent }) {
   }
 
   return (
-    <Card style={{ paddingBottom: 4 }}>
+    <Card style={{ paddingBottom: spacing.xs }}>
       <Column gap="xs">
         <Text variant="eyebrow" color="accent">
           {country}

@@ -1,13 +1,20 @@
-import { View } from "react-native";
-import { spacing } from "../../design";
+import { StyleSheet, View } from "react-native";
+import { createSpacingStyles } from "./spacingStyles";
+
+const gapStyles = createSpacingStyles("gap");
 
 /** `gap` is a spacing token. `grow` fills the remaining space of the parent. */
 export function Column({ gap = "none", align, justify, grow, style, ...props }) {
-  const flexStyle = { gap: spacing[gap], alignItems: align, justifyContent: justify };
-  return <View style={[flexStyle, grow && { flex: 1 }, style]} {...props} />;
+  const alignmentStyle = { alignItems: align, justifyContent: justify };
+  return <View style={[gapStyles[gap], alignmentStyle, grow && styles.grow, style]} {...props} />;
 }
 
 export function Row({ align = "center", wrap, style, ...props }) {
-  const rowStyle = { flexDirection: "row", flexWrap: wrap ? "wrap" : "nowrap" };
-  return <Column align={align} style={[rowStyle, style]} {...props} />;
+  return <Column align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: "row" },
+  wrap: { flexWrap: "wrap" },
+});

@@ -1,4 +1,6 @@
+import { spacing } from "../../design";
 import { Card } from "./Card";
+import { Column } from "./Flex";
 import { Icon } from "./Icon";
 import { LiveText } from "./LiveText";
 import { ShrinkToFit } from "./ShrinkToFit";
@@ -13,7 +15,11 @@ export function MetricTile({ icon, label, getText, variant = "figure", testID, s
       padding={icon ? "md" : "lg"}
       style={[{ flexGrow: 1, maxWidth: "100%" }, style]}
     >
-      {icon && <Icon name={icon} />}
+      {icon && (
+        <Column style={{ marginBottom: spacing.xs }}>
+          <Icon name={icon} />
+        </Column>
+      )}
       <ShrinkToFit>
         <LiveText variant={variant} testID={testID} getText={getText} />
       </ShrinkToFit>

@@ -12,11 +12,14 @@ function ScrollingContent({ hero, gap, isAtTop, children }) {
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      contentContainerStyle={styles.scrollContent}
+      contentContainerStyle={styles.grow}
       {...scrollProps}
     >
       {hero}
-      <ContentColumn gap={gap} style={[styles.content, isAtTop && styles.contentAtTop]}>
+      <ContentColumn
+        gap={gap}
+        style={[styles.content, !hero && styles.grow, isAtTop && styles.contentAtTop]}
+      >
         {children}
       </ContentColumn>
     </ScrollView>
@@ -69,6 +72,12 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {footer && !onSky && (
+          <LinearGradient
+            colors={[`${colors.background}00`, colors.background]}
+            style={styles.fade}
+          />
+        )}
         {footer && (
           <ContentColumn gap="xs" style={[styles.footer, hasTabBar && styles.footerOnTabBar]}>
             {footer}
@@ -82,9 +91,10 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  grow: { flexGrow: 1 },
+  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   contentAtTop: { paddingTop: spacing.lg },
-  footer: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  fade: { height: spacing.lg, marginTop: -spacing.lg, pointerEvents: "none" },
+  footer: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   footerOnTabBar: { paddingBottom: 0 },
 });

@@ -8,7 +8,7 @@ import { Text } from "./Text";
 export function StepHeader({ button, stepNumber, stepCount }) {
   const { colors } = useAppTheme();
   const reachedStyle = { backgroundColor: colors.accent };
-  const remainingStyle = { backgroundColor: colors.text, opacity: 0.14 };
+  const remainingStyle = { backgroundColor: colors.accent, opacity: 0.18 };
   return (
     <Row gap="md">
       {button}

@@ -1,4 +1,4 @@
-import { Text as NativeText } from "react-native";
+import { StyleSheet, Text as NativeText } from "react-native";
 import { useAppTheme } from "../../context/ThemeContext";
 import { MAX_FONT_SCALE, typography } from "../../design";
 
@@ -9,12 +9,15 @@ export function Text({ variant = "body", color = "text", align, grow, style, ...
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align, maxWidth: "100%" },
-        grow && { flex: 1 },
+        styles.text,
+        styles[variant],
+        { color: colors[color], textAlign: align },
+        grow && styles.grow,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typography, text: { maxWidth: "100%" }, grow: { flex: 1 } });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { MAX_LENGTHS } from "../../constants/limits";
 import { useServices } from "../../context/ServicesContext";
+import { spacing } from "../../design";
 import { useDistractions } from "../../hooks/useDistractions";
 import { toggleItem } from "../../utils/arrays";
 import { getLengthError } from "../../utils/text";
@@ -52,7 +53,7 @@ export function DistractionsStep({ onComplete }) {
               )}
             </Row>
           ))}
-          <Column gap="sm" style={{ paddingVertical: 12 }}>
+          <Column gap="sm" style={{ paddingVertical: spacing.md }}>
             {items.length === 0 && (
               <Text color="textMuted">Your list is empty. What helps you for five minutes?</Text>
             )}

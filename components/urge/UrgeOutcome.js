@@ -1,22 +1,22 @@
 import { router } from "expo-router";
-import { useWindowDimensions } from "react-native";
-import { useAppTheme } from "../../context/ThemeContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useGoBack } from "../../hooks/useGoBack";
-import { Sun } from "../artwork/Sun";
+import { CenteredSunriseHero } from "../artwork/CenteredSunriseHero";
 import { SupportButton } from "../support/SupportButton";
-import { Button, Column } from "../ui";
-import { UrgeScreen } from "./UrgeScreen";
+import { Button, CircleButton, Column, Heading, Screen } from "../ui";
 
-function OutcomeScreen({ actions, discPercent, ...headingProps }) {
-  const { colors } = useAppTheme();
-  const size = Math.min(280, useWindowDimensions().height * 0.3);
-  return (
-    <UrgeScreen actions={<Column gap="sm">{actions}</Column>} {...headingProps}>
-      <Column aria-hidden align="center">
-        <Sun size={size} colors={colors} discPercent={discPercent} haloColor={colors.sunBottom} />
+function OutcomeScreen({ title, subtitle, sunPercent, children }) {
+  const goBack = useGoBack();
+  useAnnouncement(title);
+  const hero = (
+    <CenteredSunriseHero percent={sunPercent} tallScale={1.5}>
+      <CircleButton icon="x" label="Close" onPress={goBack} />
+      <Column justify="center" style={{ flexGrow: 1 }}>
+        <Heading title={title} subtitle={subtitle} subtitleColor="text" align="center" />
       </Column>
-    </UrgeScreen>
+    </CenteredSunriseHero>
   );
+  return <Screen hero={hero} footer={<Column gap="sm">{children}</Column>} />;
 }
 
 function CheckInButton({ variant }) {
@@ -30,14 +30,11 @@ export function UrgeQuestion({ onAnswer }) {
     <OutcomeScreen
       title="Did the urge pass?"
       subtitle="Either answer is all right."
-      discPercent={50}
-      actions={
-        <>
-          <Button label="Yes, it passed" onPress={() => onAnswer(true)} />
-          <Button variant="outline" label="No, not yet" onPress={() => onAnswer(false)} />
-        </>
-      }
-    />
+      sunPercent={25}
+    >
+      <Button label="Yes, it passed" onPress={() => onAnswer(true)} />
+      <Button variant="outline" label="No, not yet" onPress={() => onAnswer(false)} />
+    </OutcomeScreen>
   );
 }
 
@@ -46,15 +43,12 @@ export function UrgePassed() {
   return (
     <OutcomeScreen
       title="You rode it out."
-      subtitle="It came, you stayed, and it went. Remember that next time."
-      discPercent={68}
-      actions={
-        <>
-          <CheckInButton />
-          <Button variant="plain" label="Done" onPress={goBack} />
-        </>
-      }
-    />
+      subtitle="It came, you stayed, and it went."
+      sunPercent={100}
+    >
+      <CheckInButton />
+      <Button variant="plain" label="Done" onPress={goBack} />
+    </OutcomeScreen>
   );
 }
 
@@ -63,14 +57,11 @@ export function UrgeOngoing({ onRepeat }) {
     <OutcomeScreen
       title="Some take longer."
       subtitle="You’re still here, and that counts. Go round again, or let someone keep you company."
-      discPercent={50}
-      actions={
-        <>
-          <Button label="Go another round" onPress={onRepeat} />
-          <SupportButton variant="outline" />
-          <CheckInButton variant="plain" />
-        </>
-      }
-    />
+      sunPercent={50}
+    >
+      <Button label="Go another round" onPress={onRepeat} />
+      <SupportButton variant="outline" />
+      <CheckInButton variant="plain" />
+    </OutcomeScreen>
   );
 }
