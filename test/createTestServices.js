@@ -24,6 +24,6 @@ export function createTestServices({ storage, entitlement = null, regionalSettin
     },
     haptics: { playSelection: jest.fn(), playPulse: jest.fn(), playSuccess: jest.fn() },
     storage,
-    DatePicker: TestDatePicker,
+    DatePicker: jest.fn(TestDatePicker),
   };
 }
