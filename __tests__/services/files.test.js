@@ -1,0 +1,73 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { deviceFiles } from "../../services/files";
+
+// The preset provides an in-memory file system.
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+const JSON_FILE = { name: "backup.json", mimeType: "application/json", text: '{"note":"é"}' };
+const CSV_FILE = { name: "check-ins.csv", mimeType: "text/csv", text: "date,mood" };
+
+function getSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]);
+}
+
+afterEach(() => deviceFiles.removeSharedFiles());
+
+describe("shareFile", () => {
+  test.each([
+    ["public.json", JSON_FILE],
+    ["public.comma-separated-values-text", CSV_FILE],
+  ])("shares a file of type %s, which stays in the cache", async (UTI, file) => {
+    await deviceFiles.shareFile(file);
+
+    const expectedUri = new File(Paths.cache, "exports", file.name).uri;
+    expect(shareAsync).toHaveBeenCalledWith(expectedUri, { mimeType: file.mimeType, UTI });
+    expect(await getSharedFile().text()).toBe(file.text);
+  });
+
+  test("overwrites an earlier file of the same name", async () => {
+    await deviceFiles.shareFile(JSON_FILE);
+    await deviceFiles.shareFile({ ...JSON_FILE, text: "{}" });
+    expect(await getSharedFile().text()).toBe("{}");
+  });
+
+  test("rejects without opening the share sheet when the write fails", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {
+      throw new Error("ENOSPC");
+    });
+    await expect(deviceFiles.shareFile(JSON_FILE)).rejects.toThrow("ENOSPC");
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe("pickFile", () => {
+  test("accepts any type, and returns the size and a reader", async () => {
+    const result = { size: 2, text: async () => "{}" };
+    jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: false, result });
+    const { size, readText } = await deviceFiles.pickFile();
+
+    expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: "*/*" });
+    expect(size).toBe(2);
+    expect(await readText()).toBe("{}");
+  });
+
+  test("resolves to null when cancelled", async () => {
+    jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: true, result: null });
+    expect(await deviceFiles.pickFile()).toBeNull();
+  });
+});
+
+describe("removeSharedFiles", () => {
+  test("deletes a shared file", async () => {
+    await deviceFiles.shareFile(JSON_FILE);
+    expect(getSharedFile().exists).toBe(true);
+
+    await deviceFiles.removeSharedFiles();
+    expect(getSharedFile().exists).toBe(false);
+  });
+
+  test("resolves when nothing was shared", async () => {
+    await expect(deviceFiles.removeSharedFiles()).resolves.toBeUndefined();
+  });
+});
