@@ -1,6 +1,6 @@
 import { Circle, Path, Svg } from "react-native-svg";
 
-const BIRDS_PATH = "M128 30q7-7 13 1q7-7 14-2M160 50q5-5 9 1q5-5 10-1";
+const BIRDS_PATH = "M112 26q7-7 13 1q7-7 14-2M144 44q5-5 9 1q5-5 10-1";
 const STARS = [
   { cx: 62, cy: 26, r: 1.1 },
   { cx: 104, cy: 6, r: 1.5 },

@@ -21,7 +21,14 @@ const SUN_POSITIONS = {
  * A landscape that fills its parent. The sun climbs from half hidden at `percent` 0 to clear of
  * the hills at 100. `scale` resizes the sun and the hills, and `palette` overrides the theme.
  */
-export function Sunrise({ percent, sunPosition = "right", scale = 1, hasGround, palette }) {
+export function Sunrise({
+  percent,
+  sunPosition = "right",
+  scale = 1,
+  hasGround,
+  hasSkyDetails,
+  palette,
+}) {
   const theme = useAppTheme();
   const colors = palette ?? theme.colors;
   const { left, horizon } = SUN_POSITIONS[sunPosition];
@@ -42,7 +49,7 @@ export function Sunrise({ percent, sunPosition = "right", scale = 1, hasGround, 
         <Animated.View style={[styles.sun, sunStyle, elevationStyle]}>
           <Sun size={sunSize} colors={colors} />
         </Animated.View>
-        {hasGround && (
+        {hasSkyDetails && (
           <View style={[styles.sun, sunStyle, { marginBottom: SUN_TRAVEL * scale * 0.7 }]}>
             <SkyDetails size={sunSize} {...theme} />
           </View>

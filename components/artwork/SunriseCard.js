@@ -16,7 +16,7 @@ export function SunriseCard({ percent, style, children, ...props }) {
 const styles = StyleSheet.create({
   card: {
     padding: spacing.xxl,
-    paddingBottom: 176,
+    paddingBottom: 184,
     borderRadius: radius.sheet,
     overflow: "hidden",
   },

@@ -38,7 +38,7 @@ export function CheckInEditor({ date }) {
           value={draft.gratitude}
           onChangeText={(gratitude) => changeDraft({ gratitude })}
           lengthLimit={MAX_LENGTHS.gratitude}
-          inputStyle={{ minHeight: 116 }}
+          inputStyle={{ minHeight: 100 }}
         />
       </Column>
       {isExisting && (

@@ -36,7 +36,7 @@ export function TagPicker({ draft, onChange }) {
         <AddItemField
           autoFocus
           label="Your own trigger"
-          placeholder="Name a trigger"
+          placeholder="A trigger"
           value={draft.typedTag}
           onChangeText={(typedTag) => onChange({ typedTag })}
           lengthLimit={MAX_LENGTHS.tag}

@@ -37,7 +37,7 @@ export function BaselineFields({ form }) {
       <Row wrap gap="md" align="flex-start">
         <TextField
           label="Cost per drink"
-          placeholder="A usual price"
+          placeholder="Price"
           testID="cost-input"
           inputMode="decimal"
           style={styles.halfField}
@@ -60,4 +60,4 @@ export function BaselineFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ halfField: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ halfField: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" } });

@@ -68,7 +68,7 @@ export function CounterHero() {
   const { formatDate } = useFormatter();
   const percent = useActiveDuration(getNextTargetPercent);
   return (
-    <SunriseHero percent={percent} landscapeHeight={92} justify="center">
+    <SunriseHero hasSkyDetails percent={percent} landscapeHeight={92} justify="center">
       <LiveText role="heading" variant="title" getText={(now) => getGreeting(now, timeZone)} />
       <Text>{formatDate(todayKey, "full")}</Text>
       <Counter />

@@ -26,6 +26,7 @@ export function RestartFollowUp() {
       onDismiss={() => setRecentRestart(null)}
     >
       <Button
+        grow
         compact
         variant="soft"
         label="Undo restart"
@@ -33,6 +34,7 @@ export function RestartFollowUp() {
       />
       {recentRestart.isBackdated && (
         <Button
+          grow
           compact
           variant="soft"
           label="Change start"

@@ -16,8 +16,14 @@ export function SupportCard({ onDismiss }) {
           message="You don’t have to face it alone. A local support service is there to talk, too."
           onDismiss={onDismiss}
         >
-          <Button compact label="Help me through it" onPress={() => router.navigate("/urge")} />
           <Button
+            grow
+            compact
+            label="Help me through it"
+            onPress={() => router.navigate("/urge")}
+          />
+          <Button
+            grow
             compact
             variant="soft"
             label="Get support"

@@ -32,11 +32,11 @@ function CelebrationDialog({ milestone, onDismiss }) {
     >
       <BadgeSummary milestone={milestone} message={milestone.note} />
       <Card accessible tone="successSoft" padding="md" gap="none">
-        <Text variant="label" color="textMuted" align="center">
-          In that time
+        <Text variant="cardTitle" color="success" align="center">
+          {moneyText} saved
         </Text>
-        <Text variant="bodyStrong" color="success" align="center">
-          {moneyText} saved · {drinksText} skipped
+        <Text variant="label" color="textMuted" align="center">
+          and {drinksText} skipped in that time
         </Text>
       </Card>
     </Dialog>

@@ -2,17 +2,21 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { LOCKED_FEATURES } from "../../constants/premiumFeatures";
 import { spacing } from "../../design";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { Sunrise } from "../artwork/Sunrise";
 import { Button, Card, Column, Icon, Row, Text } from "../ui";
 import { BenefitList } from "./BenefitList";
 
+const LANDSCAPE_HEIGHT = 180;
+
 /** Stands in for a premium feature. `feature` is a key of LOCKED_FEATURES. */
 export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss }) {
   const { title, benefits } = LOCKED_FEATURES[feature];
+  const scale = useWindowClass().isShort ? 0.5 : 0.85;
   return (
     <Card padding="none" gap="none" style={styles.card}>
-      <Column gap="xs" style={styles.banner}>
-        <Sunrise percent={35} scale={0.8} />
+      <Column gap="xs" style={[styles.banner, { paddingBottom: LANDSCAPE_HEIGHT * scale }]}>
+        <Sunrise percent={35} scale={scale} />
         <Row gap="xs">
           <Icon name="sparkles" color="text" size={15} />
           <Text variant="eyebrow">Premium</Text>
@@ -38,6 +42,6 @@ export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss })
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, overflow: "hidden" },
-  banner: { flexGrow: 1, padding: spacing.xl, paddingBottom: 140 },
+  banner: { flexGrow: 1, padding: spacing.xl },
   body: { padding: spacing.xl },
 });

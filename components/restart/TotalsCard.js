@@ -1,15 +1,18 @@
 import { StyleSheet } from "react-native";
+import { spacing } from "../../design";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { Card, Column, LiveText, Row, ShrinkToFit, Text } from "../ui";
 
 /** Each of `totals` is `{ label, getText }`. */
 export function TotalsCard({ totals }) {
+  const variant = useWindowClass().isNarrow ? "quote" : "figure";
   return (
     <Card tone="successSoft" padding="md">
       <Row wrap gap="md" justify="space-around">
         {totals.map(({ label, getText }) => (
           <Column accessible key={label} align="center" style={styles.total}>
             <ShrinkToFit>
-              <LiveText variant="figure" color="success" getText={getText} />
+              <LiveText variant={variant} color="success" getText={getText} />
             </ShrinkToFit>
             <Text variant="label" color="textMuted">
               {label}
@@ -21,4 +24,4 @@ export function TotalsCard({ totals }) {
   );
 }
 
-const styles = StyleSheet.create({ total: { maxWidth: "100%", paddingBottom: 4 } });
+const styles = StyleSheet.create({ total: { maxWidth: "100%", paddingBottom: spacing.xs } });

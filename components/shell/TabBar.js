@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     gap: 3,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingVertical: spacing.sm,
   },
   marker: { position: "absolute", top: -1, width: 20, height: 3, borderRadius: radius.pill },

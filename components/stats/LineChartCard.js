@@ -5,47 +5,15 @@ import { useAppTheme } from "../../context/ThemeContext";
 import { useFormatter } from "../../context/TimeContext";
 import { useCardContentWidth } from "../../hooks/useGutter";
 import { calculateAverage } from "../../utils/trends";
-import { Card, Column, Row, SectionHeading, ShrinkToFit, Text } from "../ui";
+import { Card, Column, SectionHeading } from "../ui";
+import { AXIS_WIDTH, DateAxis, PLOT_PADDING, RULES_HEIGHT, ValueAxis } from "./ChartAxes";
 
 const SERIES = {
   mood: { title: "Mood", color: "success" },
   urge: { title: "Urge", color: "accent" },
 };
-const CHART_HEIGHT = 84;
-const AXIS_WIDTH = 28;
+const CHART_HEIGHT = RULES_HEIGHT + 2 * PLOT_PADDING;
 const POINT_RADIUS_BY_DAY_COUNT = { 7: 4.5, 30: 3, 90: 1.8 };
-
-function AxisLabel({ children }) {
-  return (
-    <ShrinkToFit>
-      <Text variant="caption" color="textMuted">
-        {children}
-      </Text>
-    </ShrinkToFit>
-  );
-}
-
-/** A week has a label under each day; a longer range has its first, middle and last date. */
-function DateAxis({ days }) {
-  const { formatDate } = useFormatter();
-  const labels =
-    days.length === 7
-      ? days.map(({ date }) => ({ date, style: "shortWeekday", align: "center" }))
-      : [
-          { date: days[0].date, style: "short", align: "flex-start" },
-          { date: days[days.length / 2].date, style: "short", align: "center" },
-          { date: days.at(-1).date, style: "short", align: "flex-end" },
-        ];
-  return (
-    <Row gap="xs" style={styles.dateAxis}>
-      {labels.map(({ date, style, align }) => (
-        <Column key={date} grow align={align}>
-          <AxisLabel>{formatDate(date, style)}</AxisLabel>
-        </Column>
-      ))}
-    </Row>
-  );
-}
 
 /** The line of one check-in `field` over `days`. A day without a check-in is a gap. */
 export function LineChartCard({ field, days, checkIns }) {
@@ -62,24 +30,22 @@ export function LineChartCard({ field, days, checkIns }) {
     `${averageText} out of ${maximum}, lowest ${Math.min(...values)}, ` +
     `highest ${Math.max(...values)}, latest ${values.at(-1)}`;
 
+  function getPointHeight(value) {
+    return PLOT_PADDING + (RULES_HEIGHT * (value - minimum)) / (maximum - minimum);
+  }
+
   return (
     <Card gap="sm">
       <SectionHeading title={title} detail={averageText} />
       <Column accessible role="img" aria-label={summary}>
         <View aria-hidden style={styles.plot}>
-          <Column style={styles.valueAxis}>
-            {[maximum, (minimum + maximum) / 2, minimum].map((value) => (
-              <Column key={value} grow justify="center">
-                <AxisLabel>{value}</AxisLabel>
-              </Column>
-            ))}
-          </Column>
+          <ValueAxis minimum={minimum} maximum={maximum} />
           <LineChart
             key={days.length}
-            data={days.map(({ checkIn }) => ({ value: checkIn && checkIn[field] - minimum }))}
+            data={days.map(({ checkIn }) => ({ value: checkIn && getPointHeight(checkIn[field]) }))}
             interpolateMissingValues={false}
             extrapolateMissingValues={false}
-            maxValue={maximum - minimum}
+            maxValue={CHART_HEIGHT}
             noOfSections={2}
             width={plotWidth}
             height={CHART_HEIGHT}
@@ -93,14 +59,11 @@ export function LineChartCard({ field, days, checkIns }) {
             strokeLinecap="round"
             dataPointsColor={colors[color]}
             dataPointsRadius={POINT_RADIUS_BY_DAY_COUNT[days.length]}
-            rulesType="solid"
-            rulesColor={colors.divider}
-            xAxisColor={colors.divider}
+            hideAxesAndRules
             xAxisLabelsHeight={6}
-            yAxisThickness={0}
-            yAxisExtraHeight={10}
+            yAxisExtraHeight={0}
             yAxisLabelWidth={AXIS_WIDTH}
-            hideYAxisText
+            yAxisThickness={0}
           />
           <DateAxis days={days} />
         </View>
@@ -109,9 +72,4 @@ export function LineChartCard({ field, days, checkIns }) {
   );
 }
 
-const styles = StyleSheet.create({
-  plot: { pointerEvents: "none" },
-  // Three cells, each centred on one of the chart's rules.
-  valueAxis: { position: "absolute", top: -11, width: AXIS_WIDTH, height: CHART_HEIGHT * 1.5 },
-  dateAxis: { marginLeft: AXIS_WIDTH },
-});
+const styles = StyleSheet.create({ plot: { pointerEvents: "none" } });

@@ -2,15 +2,17 @@ import { StyleSheet } from "react-native";
 import { useCollection } from "../../context/DataContext";
 import { spacing } from "../../design";
 import { useFigures } from "../../hooks/useFigures";
+import { useWindowClass } from "../../hooks/useWindowClass";
 import { MetricTile, Row } from "../ui";
 import { CalendarCard } from "./CalendarCard";
 import { PastStreaks } from "./PastStreaks";
 
 export function Overview() {
   const figures = useFigures(useCollection("streaks"));
+  const { isNarrow } = useWindowClass();
   const metrics = [
-    { testID: "total-days", label: "total alcohol-free days", getText: figures.formatTotalDays },
-    { testID: "longest-streak", label: "days, longest streak", getText: figures.formatLongestDays },
+    { testID: "total-days", label: "total days", getText: figures.formatTotalDays },
+    { testID: "longest-streak", label: "longest streak", getText: figures.formatLongestDays },
     { testID: "total-money-saved", label: "saved in total", getText: figures.formatTotalMoney },
     {
       testID: "streak-money-saved",
@@ -23,7 +25,12 @@ export function Overview() {
     <>
       <Row wrap gap="sm" align="stretch">
         {metrics.map((metric) => (
-          <MetricTile key={metric.testID} style={styles.tile} {...metric} />
+          <MetricTile
+            key={metric.testID}
+            variant={isNarrow ? "quote" : "figure"}
+            style={styles.tile}
+            {...metric}
+          />
         ))}
       </Row>
       <CalendarCard />

@@ -15,7 +15,16 @@ const VARIANTS = {
   dangerLink: { foreground: "danger" },
 };
 
-export function Button({ label, variant = "primary", icon, compact, disabled, busy, ...props }) {
+export function Button({
+  label,
+  variant = "primary",
+  icon,
+  compact,
+  grow,
+  disabled,
+  busy,
+  ...props
+}) {
   const { colors } = useAppTheme();
   const { background, border, foreground } = VARIANTS[variant];
   const isBoxed = Boolean(background ?? border);
@@ -29,6 +38,7 @@ export function Button({ label, variant = "primary", icon, compact, disabled, bu
       disabled={disabled || busy}
       style={[
         styles.button,
+        grow && styles.grow,
         isBoxed && (compact ? styles.compact : styles.large),
         background && { backgroundColor: colors[disabled ? "surfaceMuted" : background] },
         border && { borderWidth: 1, borderColor: colors[border] },
@@ -60,5 +70,6 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: 56, paddingHorizontal: spacing.lg, borderRadius: radius.lg },
   compact: { paddingHorizontal: spacing.lg, borderRadius: layout.touchTarget / 2 },
+  grow: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

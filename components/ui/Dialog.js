@@ -65,6 +65,11 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   fill: { flex: 1 },
-  content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xxl },
-  actions: { gap: spacing.xs, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  content: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
+  actions: { gap: spacing.xs, padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -10,7 +10,7 @@ export function Heading({ title, subtitle, align, subtitleColor = "textMuted" })
     </Text>
   );
   return (
-    <Column>
+    <Column style={{ maxWidth: "100%" }}>
       {title.includes(" ") ? titleText : <ShrinkToFit>{titleText}</ShrinkToFit>}
       {subtitle && (
         <Text color={subtitleColor} align={align}>

@@ -7,7 +7,7 @@ import { ShrinkToFit } from "./ShrinkToFit";
 import { Text } from "./Text";
 
 /** A live figure, `getText(now)`, over its label. In a wrapping Row, a long figure takes a line. */
-export function MetricTile({ icon, label, getText, variant = "figure", testID, style }) {
+export function MetricTile({ icon, label, getText, variant, testID, style }) {
   return (
     <Card
       accessible

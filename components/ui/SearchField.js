@@ -1,7 +1,7 @@
 import { spacing } from "../../design";
 import { CircleButton } from "./CircleButton";
-import { TextField } from "./TextField";
 import { Column } from "./Flex";
+import { TextField } from "./TextField";
 
 export function SearchField({ label, value, onChangeText }) {
   const clearButton = (
@@ -13,7 +13,7 @@ export function SearchField({ label, value, onChangeText }) {
     <TextField
       hideLabel
       label={label}
-      placeholder={label}
+      placeholder="Search"
       icon="search"
       value={value}
       onChangeText={onChangeText}

@@ -91,6 +91,13 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { ...typography.note, minHeight: 76, maxHeight: 180, textAlignVertical: "top" },
+  multiline: {
+    ...typography.note,
+    minHeight: 60,
+    maxHeight: 180,
+    marginVertical: spacing.sm,
+    paddingVertical: spacing.xs,
+    textAlignVertical: "top",
+  },
   placeholder: { fontFamily: typography.note.fontFamily },
 });

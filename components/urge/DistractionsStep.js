@@ -59,7 +59,7 @@ export function DistractionsStep({ onComplete }) {
             )}
             <AddItemField
               label="Your own distraction"
-              placeholder="Something of your own"
+              placeholder="Your own"
               value={typedText}
               onChangeText={setTypedText}
               lengthLimit={MAX_LENGTHS.distraction}

@@ -2,7 +2,7 @@ import { SCENE_NOW } from "../scenes/sceneData";
 import { openApp } from "./app";
 
 // Covers the measuring passes that follow a render. Scenes run with reduced motion.
-const LAYOUT_DELAY_MS = 250;
+const LAYOUT_DELAY_MS = 400;
 
 /** `scene` is `{ name, path, data, storedValues, arrange(page) }`. */
 export async function openScene(page, scene, theme = "warm") {

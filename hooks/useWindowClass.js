@@ -1,0 +1,7 @@
+import { useWindowDimensions } from "react-native";
+import { layout } from "../design";
+
+export function useWindowClass() {
+  const { width, height } = useWindowDimensions();
+  return { isNarrow: width < layout.narrowBreakpoint, isShort: height < layout.shortBreakpoint };
+}
