@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useShowToast } from "../context/ToastContext";
+import { useIsPremium } from "../context/useIsPremium";
 import { useGoBack } from "./useGoBack";
 import { useStoreRequests } from "./useStoreRequests";
 import { useTask } from "./useTask";
@@ -11,6 +12,8 @@ export function useCheckout() {
   const showToast = useShowToast();
   const goBack = useGoBack();
   const [outcome, setOutcome] = useState(null);
+  // Premium can start after the request has ended, when a pending purchase is approved.
+  const isOutcomeStale = useIsPremium() && !outcome?.isError;
 
   function runRequest(sendRequest) {
     runTask(async () => {
@@ -26,7 +29,7 @@ export function useCheckout() {
   }
 
   return {
-    outcome,
+    outcome: isOutcomeStale ? null : outcome,
     isWaitingForStore: isRunning,
     startPurchase: (productId) => runRequest(() => purchaseProduct(productId)),
     startRestore: () => runRequest(restorePurchases),
