@@ -1,4 +1,4 @@
-import { act } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { appStateListeners, backPressListeners } from "./nativeMocks";
 import { advanceTime } from "./renderApp";
 
@@ -19,5 +19,12 @@ export async function pressAndroidBack() {
   act(() => {
     [...backPressListeners].reverse().some((listener) => listener());
   });
+  await advanceTime();
+}
+
+/** iOS cancels the swipe on a screen with `preventNativeDismiss`, and reports the cancellation. */
+export async function swipeBackOnGuardedScreen() {
+  const guardedScreen = screen.UNSAFE_getByProps({ preventNativeDismiss: true });
+  fireEvent(guardedScreen, "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
   await advanceTime();
 }

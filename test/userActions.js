@@ -48,8 +48,3 @@ export function adjustUrge(actionName, stepCount) {
     });
   }
 }
-
-/** Advances from the breathing step to "Did the urge pass?", given at most one reason. */
-export function completeUrgeSteps() {
-  return pressButtons("Skip breathing", "Continue", "Continue", "Continue");
-}

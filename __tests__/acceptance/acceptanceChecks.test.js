@@ -8,26 +8,18 @@ import {
 } from "../../test/renderApp";
 import {
   adjustUrge,
-  completeUrgeSteps,
   fillField,
   getButton,
-  pickInstant,
   pressButtons,
   pressControl,
   pressTabs,
 } from "../../test/userActions";
-
-async function completeOnboarding(startTimestamp) {
-  await pressButtons("Let’s begin");
-  await pickInstant("Date, Today", startTimestamp);
-  await pressButtons("Continue");
-  await fillField("Drinks per day", "4");
-  await fillField("Cost per drink", "5.00");
-  await fillField("Calories per drink", "150");
-  await pressButtons("Continue", "Continue");
-  await pressControl("checkbox", /not medical advice/);
-  await pressButtons("Start my counter");
-}
+import {
+  completeOnboarding,
+  completeUrgeSteps,
+  deleteAllData,
+  saveCheckIn,
+} from "../../test/userFlows";
 
 test("1. onboarding with a start 2 days ago shows its figures on Home", async () => {
   await renderApp();
@@ -73,8 +65,7 @@ test("4. a second check-in on one day edits the first", async () => {
   expect(screen.getByRole("radio", { name: "Low" })).toBeChecked();
   expect(screen.getByTestId("gratitude-input")).toHaveDisplayValue("Tea");
 
-  await pressControl("radio", "Great");
-  await pressButtons("Save check-in");
+  await saveCheckIn("Great");
   expect(readStoredCollection(storage, "checkIns")).toMatchObject([
     { id: checkIn.id, date: "2026-05-20", mood: 5, gratitude: "Tea" },
   ]);
@@ -161,9 +152,7 @@ test("10. export shares a .json file with schemaVersion 1 and every check-in", a
 
 test("11. Delete all opens Onboarding, and the journal is empty afterwards", async () => {
   await renderFreeApp("/settings", { checkIns: [buildCheckIn("2026-05-19")] });
-  await pressButtons("Delete all data");
-  await fillField("Type DELETE to confirm", "DELETE");
-  await pressButtons("Delete everything");
+  await deleteAllData();
   expect(screen.getByTestId("onboarding")).toBeOnTheScreen();
 
   await completeOnboarding(getTimestampDaysAgo(0));
@@ -174,9 +163,8 @@ test("11. Delete all opens Onboarding, and the journal is empty afterwards", asy
 test("12. a check-in with urge 9 shows a support card that links to the Urge screen", async () => {
   await renderFreeApp();
   await pressButtons("Check in");
-  await pressControl("radio", "Low");
   adjustUrge("increment", 9);
-  await pressButtons("Save check-in");
+  await saveCheckIn("Low");
   expect(screen.getByText(/local support service/)).toBeOnTheScreen();
 
   await pressButtons("Help me through it");
