@@ -53,7 +53,7 @@ export function QuoteDeck() {
 }
 
 const styles = StyleSheet.create({
-  deck: { flexGrow: 1, minHeight: 340, paddingBottom: spacing.sm },
+  deck: { flexGrow: 1, paddingBottom: spacing.sm },
   fill: { flexGrow: 1 },
   nextCard: {
     position: "absolute",

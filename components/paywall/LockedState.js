@@ -12,7 +12,7 @@ const LANDSCAPE_HEIGHT = 180;
 /** Stands in for a premium feature. `feature` is a key of LOCKED_FEATURES. */
 export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss }) {
   const { title, benefits } = LOCKED_FEATURES[feature];
-  const scale = useWindowClass().isShort ? 0.5 : 0.85;
+  const scale = useWindowClass().isShort ? 0.5 : 1;
   return (
     <Card padding="none" gap="none" style={styles.card}>
       <Column gap="xs" style={[styles.banner, { paddingBottom: LANDSCAPE_HEIGHT * scale }]}>
@@ -41,7 +41,7 @@ export function LockedState({ feature, buttonVariant, dismissLabel, onDismiss })
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, overflow: "hidden" },
-  banner: { flexGrow: 1, padding: spacing.xl },
+  card: { overflow: "hidden" },
+  banner: { padding: spacing.xl },
   body: { padding: spacing.xl },
 });

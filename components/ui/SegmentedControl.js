@@ -23,7 +23,7 @@ export function SegmentedControl({ segments, selectedValue, onSelect }) {
           style={[styles.segment, value === selectedValue && selectedStyle]}
         >
           <ShrinkToFit>
-            <Text variant="control" color={value === selectedValue ? "text" : "textMuted"}>
+            <Text variant="control" color={value === selectedValue ? "accent" : "textMuted"}>
               {label}
             </Text>
           </ShrinkToFit>
