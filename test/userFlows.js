@@ -3,7 +3,7 @@ import { advanceTime } from "./renderApp";
 import { fillField, pickInstant, pressButtons, pressControl } from "./userActions";
 
 /** Goes from the welcome screen to Home, with 4 drinks a day at 5.00 and 150 kcal. */
-export async function completeOnboarding(startTimestamp) {
+export async function submitOnboarding(startTimestamp) {
   await pressButtons("Let’s begin");
   await pickInstant("Date, Today", startTimestamp);
   await pressButtons("Continue");

@@ -15,15 +15,15 @@ import {
   pressTabs,
 } from "../../test/userActions";
 import {
-  completeOnboarding,
   completeUrgeSteps,
   deleteAllData,
   saveCheckIn,
+  submitOnboarding,
 } from "../../test/userFlows";
 
 test("1. onboarding with a start 2 days ago shows its figures on Home", async () => {
   await renderApp();
-  await completeOnboarding(getTimestampDaysAgo(2));
+  await submitOnboarding(getTimestampDaysAgo(2));
 
   expect(screen.getByTestId("counter-days")).toHaveTextContent("2");
   expect(screen.getByTestId("money-saved")).toHaveTextContent("$40.00");
@@ -155,7 +155,7 @@ test("11. Delete all opens Onboarding, and the journal is empty afterwards", asy
   await deleteAllData();
   expect(screen.getByTestId("onboarding")).toBeOnTheScreen();
 
-  await completeOnboarding(getTimestampDaysAgo(0));
+  await submitOnboarding(getTimestampDaysAgo(0));
   await pressTabs("Stats", "Journal");
   expect(screen.getByText("Your first check-in will appear here")).toBeOnTheScreen();
 });

@@ -23,7 +23,7 @@ import {
   pressTabs,
   queryButton,
 } from "../../../test/userActions";
-import { completeOnboarding, deleteAllData, pickFile } from "../../../test/userFlows";
+import { deleteAllData, pickFile, submitOnboarding } from "../../../test/userFlows";
 
 const BACKUP_DATA = buildData({
   streaks: buildStreaks(getTimestampDaysAgo(40)),
@@ -169,7 +169,7 @@ describe("Delete all", () => {
   test("leaves the purchase restorable", async () => {
     const { billing } = await renderPremiumApp("/settings", {}, { billingMode: "unavailable" });
     await deleteAllData();
-    await completeOnboarding(getTimestampDaysAgo(0));
+    await submitOnboarding(getTimestampDaysAgo(0));
     await pressTabs("Settings");
     expect(getButton("Morrow Premium, Not active")).toBeOnTheScreen();
 
