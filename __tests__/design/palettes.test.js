@@ -11,8 +11,8 @@ const TEXT_PAIRS = [
   ["onAccent", "accent"],
   ["onAccent", "danger"],
   ["background", "text"],
-  ["ink", "sunTop"],
-  ["ink", "sunBottom"],
+  ["onSun", "sunTop"],
+  ["onSun", "sunBottom"],
 ];
 const OUTLINE_PAIRS = [
   ["outline", "background"],
@@ -39,7 +39,7 @@ test("the contrast formula gives the WCAG reference values", () => {
 });
 
 describe.each(Object.keys(palettes))("in the %s palette", (paletteName) => {
-  const colors = { ...palettes[paletteName], ink: fixedColors.ink };
+  const colors = { ...palettes[paletteName], onSun: fixedColors.foreground };
 
   function listPairsBelowRatio(pairs, minimumRatio) {
     return pairs.filter(

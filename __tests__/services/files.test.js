@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { deviceFiles } from "../../services/files";
 
 // The preset provides an in-memory file system.
@@ -42,14 +43,26 @@ describe("shareFile", () => {
 });
 
 describe("pickFile", () => {
-  test("accepts any type, and returns the size and a reader", async () => {
-    const result = { size: 2, text: async () => "{}" };
+  function mockPickedFile() {
+    const result = { size: 2, text: async () => "{}", delete: jest.fn() };
     jest.spyOn(File, "pickFileAsync").mockResolvedValueOnce({ canceled: false, result });
+    return result;
+  }
+
+  test("accepts any type, and returns the size and a reader", async () => {
+    mockPickedFile();
     const { size, readText } = await deviceFiles.pickFile();
 
     expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: "*/*" });
     expect(size).toBe(2);
     expect(await readText()).toBe("{}");
+  });
+
+  test("deletes iOS's temporary copy after reading, and never Android's original", async () => {
+    const pickedFile = mockPickedFile();
+    const { readText } = await deviceFiles.pickFile();
+    await readText();
+    expect(pickedFile.delete).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
   });
 
   test("resolves to null when cancelled", async () => {
