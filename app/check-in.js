@@ -6,15 +6,10 @@ import { EARLIEST_DATE_KEY } from "../constants/time";
 import { useLocalSettings } from "../context/TimeContext";
 import { isDateKey } from "../utils/dateKeys";
 
-function CheckInForDate({ requestedDate }) {
-  // Fixed when the screen opens, so that neither midnight nor travel interrupts the user.
+export default function CheckInRoute() {
+  // Fixed on mount, so that midnight, a zone change or another link cannot unmount the editor.
   const [openedOnDate] = useState(useLocalSettings().todayKey);
-  const date = requestedDate ?? openedOnDate;
+  const [date] = useState(useLocalSearchParams().date ?? openedOnDate);
   if (!isDateKey(date) || date < EARLIEST_DATE_KEY) return <InvalidCheckInDate />;
   return date > openedOnDate ? <FutureCheckIn date={date} /> : <CheckInEditor date={date} />;
-}
-
-export default function CheckInRoute() {
-  const { date } = useLocalSearchParams();
-  return <CheckInForDate key={date} requestedDate={date} />;
 }

@@ -70,7 +70,7 @@ export const palettes = {
 
 /** Colours that are the same in every palette. */
 export const fixedColors = {
-  ink: "#33201A",
+  foreground: "#33201A",
   backdrop: "rgba(10, 5, 8, 0.6)",
   moods: { 1: "#B7AEE0", 2: "#A5C8E8", 3: "#F2D9A0", 4: "#FFC477", 5: "#FFA377" },
 };

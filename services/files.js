@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 const UTI_BY_MIME_TYPE = {
   "application/json": "public.json",
@@ -8,6 +9,15 @@ const UTI_BY_MIME_TYPE = {
 
 function getExportDirectory() {
   return new Directory(Paths.cache, "exports");
+}
+
+async function readPickedFile(file) {
+  try {
+    return await file.text();
+  } finally {
+    // On iOS `file` is a temporary copy, which Delete all would miss. On Android it is the original.
+    if (Platform.OS === "ios") file.delete();
+  }
 }
 
 export const deviceFiles = {
@@ -22,7 +32,7 @@ export const deviceFiles = {
   /** Returns `{ size, readText }`, or null if cancelled. Any type is accepted. */
   async pickFile() {
     const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: "*/*" });
-    return canceled ? null : { size: file.size, readText: () => file.text() };
+    return canceled ? null : { size: file.size, readText: () => readPickedFile(file) };
   },
 
   async removeSharedFiles() {

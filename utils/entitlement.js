@@ -3,7 +3,7 @@ export function isPremiumActive(entitlement, now) {
   return entitlement.expiresAt === null || now < Date.parse(entitlement.expiresAt);
 }
 
-/** An absent cache already means free, so a free answer is stored only over an existing one. */
+/** Skips the write when `entitlement` is not premium and the cache is null, which is equivalent. */
 export function cacheEntitlement(data, entitlement) {
   return data.entitlement === null && !entitlement.premium ? {} : { entitlement };
 }

@@ -3,7 +3,10 @@ export function upsertUrgeEvent(urgeEvents, urgeEvent) {
   const existing = urgeEvents.find(({ id }) => id === urgeEvent.id);
   const stepsCompleted = Math.max(existing?.stepsCompleted ?? 0, urgeEvent.stepsCompleted);
   const passed = urgeEvent.passed ?? existing?.passed ?? null;
-  return [...urgeEvents.filter((other) => other !== existing), { ...urgeEvent, stepsCompleted, passed }];
+  return [
+    ...urgeEvents.filter((other) => other !== existing),
+    { ...urgeEvent, stepsCompleted, passed },
+  ];
 }
 
 export function sortDistractions(distractionItems) {

@@ -11,17 +11,17 @@ const MOUTH_PATHS = {
 };
 
 export function MoodFace({ mood, size }) {
-  const { ink, moods } = fixedColors;
+  const { foreground, moods } = fixedColors;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <Circle cx={24} cy={24} r={23} fill={moods[mood]} />
-        <Circle cx={17.5} cy={20} r={2.2} fill={ink} />
-        <Circle cx={30.5} cy={20} r={2.2} fill={ink} />
+        <Circle cx={17.5} cy={20} r={2.2} fill={foreground} />
+        <Circle cx={30.5} cy={20} r={2.2} fill={foreground} />
         <Path
           d={MOUTH_PATHS[mood]}
-          fill={mood === 5 ? ink : "none"}
-          stroke={ink}
+          fill={mood === 5 ? foreground : "none"}
+          stroke={foreground}
           strokeWidth={2.4}
           strokeLinecap="round"
           strokeLinejoin="round"

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAppTheme } from "../../context/ThemeContext";
@@ -24,6 +24,11 @@ export function MomentFields({ moment, dateLabel = "Date" }) {
     minimum: Math.min(floorToMinute(moment.minimum), currentMinute),
     maximum: currentMinute,
   };
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener("keyboardDidShow", () => setOpenMode(null));
+    return () => subscription.remove();
+  }, []);
 
   function getSelectProps(mode) {
     return {

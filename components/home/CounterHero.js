@@ -77,7 +77,7 @@ export function CounterHero() {
 }
 
 const styles = StyleSheet.create({
-  // The rest of the width belongs to the sun.
+  // Limits the width so that the count does not overlap the sun.
   counter: { width: "62%" },
   dayUnit: { marginLeft: spacing.sm },
   clockUnit: { gap: 3, marginTop: spacing.xs, marginRight: spacing.md },

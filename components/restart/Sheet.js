@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "../../context/ThemeContext";
 import { fixedColors, radius, spacing } from "../../design";
+import { useFocusedInputScroll } from "../../hooks/useFocusedInputScroll";
 import { ContentColumn } from "../ui";
 
 // The library's own background and handle announce themselves as adjustable controls.
@@ -19,6 +20,7 @@ function SheetHandle() {
 /** The content of a transparentModal route, as a bottom sheet. */
 export function Sheet({ canSwipeToClose, onClose, children }) {
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.backdrop}>
       <Pressable
@@ -39,7 +41,7 @@ export function Sheet({ canSwipeToClose, onClose, children }) {
         handleComponent={SheetHandle}
         onClose={onClose}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
           <ContentColumn gap="lg" style={{ paddingBottom: insets.bottom + spacing.md }}>
             {children}
           </ContentColumn>

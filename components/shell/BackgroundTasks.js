@@ -16,7 +16,7 @@ export function BackgroundTasks() {
   const status = useDataStatus();
 
   useEffect(() => {
-    // The next launch tries again.
+    // A failed removal is retried at the next launch.
     files.removeSharedFiles().catch(() => {});
   }, [files]);
 

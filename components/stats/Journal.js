@@ -5,7 +5,7 @@ import { useCollection } from "../../context/DataContext";
 import { spacing } from "../../design";
 import { useJournalRows } from "../../hooks/useJournalRows";
 import { ContentColumn, MessageCard, SearchField } from "../ui";
-import { CheckInInvitation } from "./CheckInInvitation";
+import { CheckInEmptyState } from "./CheckInEmptyState";
 import { JournalEntry, JournalMonthHeading } from "./JournalRows";
 
 function renderRow({ item }) {
@@ -23,7 +23,7 @@ function EmptyJournal({ hasCheckIns }) {
           message="Try another word from a note, or the name of a trigger."
         />
       ) : (
-        <CheckInInvitation
+        <CheckInEmptyState
           icon="notebookPen"
           title="Your first check-in will appear here"
           message="A mood and a line or two each day become a story worth rereading."

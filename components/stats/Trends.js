@@ -3,7 +3,7 @@ import { useIsPremium } from "../../context/useIsPremium";
 import { useTrends } from "../../hooks/useTrends";
 import { LockedState } from "../paywall/LockedState";
 import { Chip, Row } from "../ui";
-import { CheckInInvitation } from "./CheckInInvitation";
+import { CheckInEmptyState } from "./CheckInEmptyState";
 import { LineChartCard } from "./LineChartCard";
 import { PatternsCard } from "./PatternsCard";
 import { TriggersCard } from "./TriggersCard";
@@ -17,7 +17,7 @@ function TrendCards({ dayCount }) {
   return (
     <>
       {checkIns.length === 0 ? (
-        <CheckInInvitation
+        <CheckInEmptyState
           icon="chartLine"
           title={`No check-ins in these ${dayCount} days`}
           message="Your mood, your urges and what sets them off will be drawn here as you check in."

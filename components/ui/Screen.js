@@ -36,7 +36,7 @@ export function Screen({
   hero,
   footer,
   gap = "lg",
-  onSky,
+  hasGradientBackground,
   hasTabBar,
   scrollable = true,
   scrollKey,
@@ -52,7 +52,7 @@ export function Screen({
 
   return (
     <View testID={testID} style={[styles.fill, frameStyle]}>
-      {onSky && (
+      {hasGradientBackground && (
         <LinearGradient
           colors={[colors.skyTop, colors.skyBottom]}
           style={StyleSheet.absoluteFill}
@@ -72,7 +72,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && !onSky && (
+        {footer && !hasGradientBackground && (
           <LinearGradient
             colors={[`${colors.background}00`, colors.background]}
             style={styles.fade}

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 /**
  * Keeps `children` on one line and scales them down together when they are too wide, which
@@ -18,21 +18,24 @@ export function ShrinkToFit({ children }) {
   return (
     <ScrollView
       horizontal
+      importantForAccessibility="no"
       scrollEnabled={false}
       scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       style={styles.frame}
-      contentContainerStyle={[styles.line, { transform: [{ scale }] }]}
+      contentContainerStyle={[styles.content, { transform: [{ scale }] }]}
       onLayout={({ nativeEvent }) => recordWidths({ available: nativeEvent.layout.width })}
       onContentSizeChange={(natural) => recordWidths({ natural })}
     >
-      {children}
+      <View style={styles.line}>{children}</View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 0, maxWidth: "100%" },
-  line: { alignItems: "baseline", transformOrigin: "left center" },
+  content: { transformOrigin: "left center" },
+  // Without this level, Yoga resolves a child's percentage maxWidth against the frame and wraps it.
+  line: { flexDirection: "row", alignItems: "baseline" },
 });

@@ -19,7 +19,6 @@ import DropletOff from "lucide-react-native/icons/droplet-off";
 import FileText from "lucide-react-native/icons/file-text";
 import Flame from "lucide-react-native/icons/flame";
 import Gift from "lucide-react-native/icons/gift";
-import Globe from "lucide-react-native/icons/globe";
 import Heart from "lucide-react-native/icons/heart";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import Info from "lucide-react-native/icons/info";
@@ -72,7 +71,6 @@ export const ICONS = {
   fileText: FileText,
   flame: Flame,
   gift: Gift,
-  globe: Globe,
   heart: Heart,
   heartHandshake: HeartHandshake,
   info: Info,

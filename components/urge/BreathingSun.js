@@ -10,8 +10,8 @@ import { Column, ShrinkToFit, Text } from "../ui";
 
 const EXHALED_SCALE = 0.72;
 
-/** How full the breath is, from 0 to 1, when the current second ends. */
-function getNextFullness(phase, secondsLeft) {
+/** The breath's progress, from 0 (exhaled) to 1 (inhaled), when the current second ends. */
+function getNextBreathProgress(phase, secondsLeft) {
   const remainingFraction = (secondsLeft - 1) / phase.seconds;
   return { inhale: 1 - remainingFraction, hold: 1, exhale: remainingFraction }[phase.name];
 }
@@ -22,11 +22,11 @@ export function BreathingSun({ phase, secondsLeft }) {
   const { height } = useWindowDimensions();
   const size = Math.min(useContentWidth(), Math.max(190, height - 440));
   const isMotionReduced = useReducedMotion();
-  const target = isMotionReduced ? 1 : getNextFullness(phase, secondsLeft);
-  const fullness = useAnimatedNumber(target, SECOND_MS, Easing.linear);
+  const target = isMotionReduced ? 1 : getNextBreathProgress(phase, secondsLeft);
+  const breathProgress = useAnimatedNumber(target, SECOND_MS, Easing.linear);
   const scaleStyle = useAnimatedStyle(() => {
-    const easedFullness = (1 - Math.cos(Math.PI * fullness.get())) / 2;
-    return { transform: [{ scale: EXHALED_SCALE + (1 - EXHALED_SCALE) * easedFullness }] };
+    const easedProgress = (1 - Math.cos(Math.PI * breathProgress.get())) / 2;
+    return { transform: [{ scale: EXHALED_SCALE + (1 - EXHALED_SCALE) * easedProgress }] };
   });
 
   return (
@@ -43,11 +43,14 @@ export function BreathingSun({ phase, secondsLeft }) {
       </Animated.View>
       <Column align="center" style={{ width: size * 0.4 }}>
         <ShrinkToFit>
-          <Text variant="cardTitle" style={styles.ink}>
+          <Text variant="cardTitle" style={styles.foreground}>
             {phase.instruction}
           </Text>
         </ShrinkToFit>
-        <Text variant="display" style={[styles.ink, { fontSize: size / 6, lineHeight: size / 5 }]}>
+        <Text
+          variant="display"
+          style={[styles.foreground, { fontSize: size / 6, lineHeight: size / 5 }]}
+        >
           {secondsLeft}
         </Text>
       </Column>
@@ -55,4 +58,4 @@ export function BreathingSun({ phase, secondsLeft }) {
   );
 }
 
-const styles = StyleSheet.create({ ink: { color: fixedColors.ink } });
+const styles = StyleSheet.create({ foreground: { color: fixedColors.foreground } });

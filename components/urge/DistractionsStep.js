@@ -11,12 +11,12 @@ import { UrgeScreen } from "./UrgeScreen";
 export function DistractionsStep({ onComplete }) {
   const { haptics } = useServices();
   const { items, typedText, setTypedText, addTypedItem, removeItem } = useDistractions();
-  const [tickedIds, setTickedIds] = useState([]);
+  const [checkedIds, setCheckedIds] = useState([]);
   const [isEditing, setIsEditing] = useState(false);
 
-  function toggleTick(id) {
+  function toggleChecked(id) {
     haptics.playSelection();
-    setTickedIds(toggleItem(tickedIds, id));
+    setCheckedIds(toggleItem(checkedIds, id));
   }
 
   function addTypedItemAndComplete() {
@@ -38,8 +38,8 @@ export function DistractionsStep({ onComplete }) {
             <Row key={id}>
               <CheckRow
                 label={text}
-                checked={tickedIds.includes(id)}
-                onToggle={() => toggleTick(id)}
+                checked={checkedIds.includes(id)}
+                onToggle={() => toggleChecked(id)}
                 style={{ flex: 1 }}
               />
               {isEditing && (

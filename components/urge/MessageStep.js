@@ -2,7 +2,7 @@ import { useState } from "react";
 import messages from "../../assets/content/messages.json";
 import { Button } from "../ui";
 import { UrgeScreen } from "./UrgeScreen";
-import { WordsCard } from "./WordsCard";
+import { TextCard } from "./TextCard";
 
 export function MessageStep({ onComplete }) {
   const [messageIndex, setMessageIndex] = useState(() =>
@@ -15,7 +15,7 @@ export function MessageStep({ onComplete }) {
       subtitle="There’s no hurry."
       actions={<Button label="Continue" onPress={onComplete} />}
     >
-      <WordsCard icon="heartHandshake" text={messages[messageIndex].text} />
+      <TextCard icon="heartHandshake" text={messages[messageIndex].text} />
       <Button
         variant="plain"
         icon="refreshCw"

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useCollection } from "../../context/DataContext";
 import { Button } from "../ui";
 import { UrgeScreen } from "./UrgeScreen";
-import { WordsCard } from "./WordsCard";
+import { TextCard } from "./TextCard";
 
 export function ReasonsStep({ onComplete }) {
   const { reasons } = useCollection("profile");
@@ -18,14 +18,14 @@ export function ReasonsStep({ onComplete }) {
   return (
     <UrgeScreen stepNumber={4} title="Remember why." subtitle="In your own words." actions={action}>
       {reasons.length > 0 ? (
-        <WordsCard
+        <TextCard
           icon="heart"
           text={reasons[reasonIndex]}
           caption={`Reason ${reasonIndex + 1} of ${reasons.length}`}
         />
       ) : (
         <>
-          <WordsCard
+          <TextCard
             icon="sunrise"
             text="Picture tomorrow morning. What would you like to wake up to?"
             caption="You haven’t written any reasons yet."

@@ -5,29 +5,27 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { SupportButton } from "../support/SupportButton";
 import { CircleButton, FadeIn, Heading, Screen, StepHeader } from "../ui";
 
-/** The frame of each urge screen. A numbered step also links to Support below its `actions`. */
+/** The frame of each urge step, which links to Support below its `actions`. */
 export function UrgeScreen({ stepNumber, title, subtitle, actions, children }) {
   const goBack = useGoBack();
   useAnnouncement(title);
   const closeButton = <CircleButton icon="x" label="Close" onPress={goBack} />;
-  const header = stepNumber ? (
+  const header = (
     <StepHeader
       button={closeButton}
       stepNumber={stepNumber}
       stepCount={RANGES.stepsCompleted.maximum}
     />
-  ) : (
-    closeButton
   );
   const footer = (
     <>
       {actions}
-      {stepNumber && <SupportButton variant="plain" />}
+      <SupportButton variant="plain" />
     </>
   );
 
   return (
-    <Screen onSky header={header} footer={footer}>
+    <Screen hasGradientBackground header={header} footer={footer}>
       <FadeIn style={{ flexGrow: 1, justifyContent: "center", gap: spacing.xl }}>
         <Heading title={title} subtitle={subtitle} subtitleColor="text" align="center" />
         {children}

@@ -3,7 +3,7 @@ import { openCheckIn } from "../check-in/openCheckIn";
 import { Button, MessageCard } from "../ui";
 
 /** A MessageCard whose button opens today's check-in. */
-export function CheckInInvitation(props) {
+export function CheckInEmptyState(props) {
   const { todayKey } = useLocalSettings();
   return (
     <MessageCard {...props}>

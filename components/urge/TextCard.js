@@ -4,7 +4,7 @@ import { Card, FadeIn, IconDisc, Text } from "../ui";
 
 const LONG_TEXT_LENGTH = 90;
 
-export function WordsCard({ icon, text, caption }) {
+export function TextCard({ icon, text, caption }) {
   useAnnouncement(text);
   return (
     <FadeIn key={text}>
