@@ -28,6 +28,10 @@ export function useReadFailures() {
   return useStore(useDataStore().state, ({ failures }) => failures);
 }
 
+export function useCheckInDrafts() {
+  return useStore(useDataStore().draftState, ({ drafts }) => drafts);
+}
+
 export function useCollection(collectionName) {
   return useStore(useDataStore().state, ({ data }) => data[collectionName]);
 }

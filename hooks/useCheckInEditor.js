@@ -2,21 +2,25 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { HIGH_URGE_LEVEL } from "../constants/checkIn";
 import { MAX_LENGTHS } from "../constants/limits";
-import { useCollection } from "../context/DataContext";
+import { useCheckInDrafts, useCollection } from "../context/DataContext";
 import { useServices } from "../context/ServicesContext";
 import { findCheckIn, removeCheckIn } from "../utils/checkIns";
 import { applyCheckInDraft, createCheckInDraft } from "../utils/checkInDraft";
 import { createId } from "../utils/records";
 import { getLengthError } from "../utils/text";
 import { useEditor } from "./useEditor";
+import { useStoredDraft } from "./useStoredDraft";
 
 export function useCheckInEditor(date) {
   const { clock, haptics } = useServices();
   const checkIns = useCollection("checkIns");
   const [savedCheckIn] = useState(() => findCheckIn(checkIns, date));
   const initialDraft = createCheckInDraft(savedCheckIn);
-  const [draft, setDraft] = useState(initialDraft);
-  const editor = useEditor(JSON.stringify(draft) !== JSON.stringify(initialDraft));
+  const storedDraft = useCheckInDrafts().find((candidate) => candidate.date === date);
+  const [draft, setDraft] = useState(storedDraft?.fields ?? initialDraft);
+  const hasUnsavedChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const editor = useEditor(hasUnsavedChanges);
+  useStoredDraft(date, hasUnsavedChanges ? draft : null);
 
   function changeDraft(changes) {
     setDraft((currentDraft) => ({ ...currentDraft, ...changes }));

@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
+import { createDraftStore } from "./checkInDrafts";
 import { describeFailure, readCollections } from "./readCollections";
 import { quarantineCollections } from "./recovery";
 import { changesSchema } from "./schemas";
@@ -16,9 +17,10 @@ const EMPTY_STATE = { status: "empty", data: { entitlement: null }, failures: []
 export function createDataStore(storage) {
   const state = createStore(() => ({ ...EMPTY_STATE, status: "loading" }));
   const writer = createTransactionWriter(storage);
+  const draftStore = createDraftStore(storage);
   const enqueue = pLimit(1);
 
-  async function load() {
+  async function loadData() {
     const previousFailures = state
       .getState()
       .failures.filter(({ collectionName }) => collectionName !== "pendingTransaction");
@@ -30,7 +32,11 @@ export function createDataStore(storage) {
       state.setState({ status: "failed", failures });
       return;
     }
-    state.setState(await readCollections(storage, previousFailures));
+    const [result] = await Promise.all([
+      readCollections(storage, previousFailures),
+      draftStore.loadDrafts(),
+    ]);
+    state.setState(result);
   }
 
   async function saveChanges(changes) {
@@ -41,7 +47,7 @@ export function createDataStore(storage) {
     state.setState({ status: "ready", data, failures: [] });
   }
 
-  async function update(getChanges) {
+  async function updateData(getChanges) {
     const { status, data } = state.getState();
     if (status !== "ready") throw new Error(`Cannot update data while status is "${status}"`);
     const changedEntries = Object.entries(getChanges(data)).filter(
@@ -53,20 +59,23 @@ export function createDataStore(storage) {
   async function deleteAll() {
     await writer.removeAllKeys();
     state.setState(EMPTY_STATE);
+    draftStore.state.setState({ drafts: [] });
   }
 
   async function quarantineFailures() {
     await writer.writeChanges(await quarantineCollections(storage, state.getState().failures));
-    await load();
+    await loadData();
   }
 
   return {
     state,
-    load: () => enqueue(load),
+    draftState: draftStore.state,
+    load: () => enqueue(loadData),
     /** `getChanges` is a pure function from the latest data to the collections that change. */
-    update: (getChanges) => enqueue(update, getChanges),
+    update: (getChanges) => enqueue(updateData, getChanges),
     /** `collections` holds every collection except the entitlement. */
     replaceAll: (collections) => enqueue(saveChanges, collections),
+    setDraft: (date, fields) => enqueue(draftStore.setDraft, date, fields),
     deleteAll: () => enqueue(deleteAll),
     quarantineFailures: () => enqueue(quarantineFailures),
   };

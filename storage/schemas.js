@@ -25,6 +25,9 @@ function createIntegerSchema(range) {
   return v.pipe(createRangeSchema(range), v.integer());
 }
 
+export const moodSchema = createIntegerSchema(RANGES.mood);
+export const urgeSchema = createIntegerSchema(RANGES.urge);
+
 function findDuplicateValue(records, field) {
   const seenValues = new Set();
   for (const record of records) {
@@ -99,8 +102,8 @@ export const userCollectionSchemas = {
   checkIns: v.pipe(
     createRecordsSchema({
       date: v.custom(isDateKey),
-      mood: createIntegerSchema(RANGES.mood),
-      urge: createIntegerSchema(RANGES.urge),
+      mood: moodSchema,
+      urge: urgeSchema,
       tags: v.array(createTextSchema(MAX_LENGTHS.tag)),
       gratitude: createTextSchema(MAX_LENGTHS.gratitude),
       updatedAt: timestampSchema,

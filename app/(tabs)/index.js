@@ -1,6 +1,7 @@
 import { CheckInCard } from "../../components/home/CheckInCard";
 import { ClockNotice } from "../../components/home/ClockNotice";
 import { CounterHero } from "../../components/home/CounterHero";
+import { DraftReminder } from "../../components/home/DraftReminder";
 import { HomeActions } from "../../components/home/HomeActions";
 import { NextMilestoneRow } from "../../components/home/NextMilestoneRow";
 import { RestartFollowUp } from "../../components/home/RestartFollowUp";
@@ -22,6 +23,7 @@ export default function HomeRoute() {
     <Screen hasTabBar gap="md" hero={hero} footer={<HomeActions />} scrollKey={promptId}>
       <ClockNotice />
       <RestartFollowUp />
+      <DraftReminder />
       <NextMilestoneRow />
       <SavingsTiles />
       <CheckInCard />

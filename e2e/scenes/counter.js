@@ -1,4 +1,5 @@
 import { buildCheckIn } from "../../test/builders";
+import { createCheckInDraft } from "../../utils/checkInDraft";
 import { pickDate, pressButtons } from "../support/app";
 import { createStreakData, extremeData, freeData, premiumData, SCENE_TODAY } from "./sceneData";
 
@@ -25,6 +26,13 @@ export const counterScenes = [
   {
     name: "home-support-card",
     data: { ...premiumData, checkIns: [buildCheckIn(SCENE_TODAY, { mood: 1, urge: 9 })] },
+  },
+  {
+    name: "home-draft",
+    data: {
+      ...premiumData,
+      checkInDrafts: [{ date: SCENE_TODAY, fields: createCheckInDraft({ mood: 4 }) }],
+    },
   },
   { name: "home-after-restart", data: premiumData, arrange: restartThreeDaysAgo },
   { name: "restart", data: premiumData, arrange: openRestart },
