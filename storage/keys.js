@@ -1,4 +1,5 @@
 const KEY_PREFIX = "morrow:";
+const QUARANTINE_PREFIX = `${KEY_PREFIX}damaged:`;
 
 export const PENDING_TRANSACTION_KEY = `${KEY_PREFIX}pendingTransaction`;
 
@@ -16,5 +17,9 @@ export function getChunkKeyPrefix(key) {
 
 /** The key that holds a copy of the damaged value of `key`. */
 export function getQuarantineKey(key, quarantineId) {
-  return key.replace(KEY_PREFIX, `${KEY_PREFIX}damaged:${quarantineId}:`);
+  return key.replace(KEY_PREFIX, `${QUARANTINE_PREFIX}${quarantineId}:`);
+}
+
+export function isQuarantineKey(key) {
+  return key.startsWith(QUARANTINE_PREFIX);
 }

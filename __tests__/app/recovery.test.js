@@ -11,7 +11,7 @@ import {
 import { resumeApp } from "../../test/deviceEvents";
 import { createFakeStorage } from "../../test/fakeStorage";
 import { readStoredCollection, renderApp } from "../../test/renderApp";
-import { getButton, pressButtons, queryButton } from "../../test/userActions";
+import { getButton, pressButtons, pressTabs, queryButton } from "../../test/userActions";
 import { deleteAllData, pickFile } from "../../test/userFlows";
 
 const JOURNAL_KEY = "morrow:checkIns";
@@ -85,6 +85,16 @@ describe("after a failed retry", () => {
     expect(screen.getByTestId("counter-days")).toHaveTextContent("10");
     expect(readStoredCollection(storage, "checkIns")).toEqual([]);
     expect([...storage.values.values()]).toContain(TRUNCATED_JSON);
+  });
+
+  test("quarantined text can still be shared from Settings", async () => {
+    const { files } = await renderFailedRetry("corrupt JSON");
+    await pressButtons("Carry on with the rest", "Set aside and continue");
+    await pressTabs("Settings");
+    await pressButtons("Share a copy of the stored text");
+
+    const [{ text }] = files.shareFile.mock.lastCall;
+    expect(Object.values(JSON.parse(text))).toContain(TRUNCATED_JSON);
   });
 
   test("a damaged profile cannot be set aside", async () => {

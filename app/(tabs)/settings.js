@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import { DataGroup } from "../../components/settings/DataGroup";
 import { JourneyGroup } from "../../components/settings/JourneyGroup";
 import { LinkRow } from "../../components/settings/LinkRow";
 import { PremiumGroup } from "../../components/settings/PremiumGroup";
@@ -10,11 +11,7 @@ export default function SettingsRoute() {
       <Heading title="Settings" subtitle="Everything stays on this phone." />
       <JourneyGroup />
       <PremiumGroup />
-      <ListGroup title="Your data">
-        <LinkRow icon="share" label="Export" href="/settings/export" />
-        <LinkRow icon="download" label="Import a backup" href="/settings/import" />
-        <LinkRow destructive icon="trash" label="Delete all data" href="/settings/delete" />
-      </ListGroup>
+      <DataGroup />
       <ListGroup title="Help">
         <LinkRow icon="phone" label="Get support" href="/support" />
         <LinkRow icon="stethoscope" label="Medical disclaimer" href="/disclaimer" />

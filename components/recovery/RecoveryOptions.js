@@ -42,7 +42,7 @@ export function RecoveryOptions() {
       {isConfirming && (
         <ConfirmDialog
           title="Carry on with the rest?"
-          message={`Your counter and streaks are intact. Morrow will set aside ${damagedLabels.join(" and ")} and start that part afresh. The damaged text stays stored on this phone.`}
+          message={`Your counter and streaks are intact. Morrow will set aside ${damagedLabels.join(" and ")} and start that part afresh. The damaged text stays on this phone, and you can share it from Settings.`}
           confirmLabel="Set aside and continue"
           onConfirm={dataStore.quarantineFailures}
           onCancel={() => setIsConfirming(false)}
