@@ -34,12 +34,11 @@ export function describeUrge(urge) {
   return urge < HIGH_URGE_LEVEL ? "strong" : "overwhelming";
 }
 
-/** Today's check-in if its urge is high, otherwise the last saved one that is, or undefined. */
-export function findHighUrgeCheckIn(checkIns, todayKey) {
-  const highUrgeCheckIns = checkIns
+/** The check-ins with a high urge, last saved first. */
+export function listHighUrgeCheckIns(checkIns) {
+  return checkIns
     .filter(({ urge }) => urge >= HIGH_URGE_LEVEL)
-    .sort((first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt));
-  return findCheckIn(highUrgeCheckIns, todayKey) ?? highUrgeCheckIns.at(-1);
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
 }
 
 /** True on the check-in's own date, and for three hours after any save. */

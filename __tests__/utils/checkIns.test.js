@@ -2,7 +2,7 @@ import { DAY_MS } from "../../constants/time";
 import { buildCheckIn, NOW } from "../../test/builders";
 import {
   findCheckIn,
-  findHighUrgeCheckIn,
+  listHighUrgeCheckIns,
   isSupportDue,
   matchCheckIns,
   removeCheckIn,
@@ -83,16 +83,20 @@ describe("the support card", () => {
 
   test.each([9, 10])("applies to an urge of %d", (urge) => {
     const checkIn = buildCheckIn(todayKey, { urge });
-    expect(findHighUrgeCheckIn([checkIn], todayKey)).toBe(checkIn);
+    expect(listHighUrgeCheckIns([checkIn])).toEqual([checkIn]);
   });
 
   test("does not apply to an urge of 8", () => {
-    expect(findHighUrgeCheckIn([buildCheckIn(todayKey, { urge: 8 })], todayKey)).toBeUndefined();
+    expect(listHighUrgeCheckIns([buildCheckIn(todayKey, { urge: 8 })])).toEqual([]);
   });
 
-  test("follows the last saved high urge when today has none", () => {
-    const checkIns = [pastCheckIn, buildCheckIn("2026-05-01", { urge: 10 })];
-    expect(findHighUrgeCheckIn(checkIns, todayKey)).toBe(pastCheckIn);
+  test("follows the last saved high urge, whatever its date", () => {
+    const checkIns = [
+      buildCheckIn(todayKey, { urge: 10 }),
+      pastCheckIn,
+      buildCheckIn("2026-05-01", { urge: 10 }),
+    ];
+    expect(listHighUrgeCheckIns(checkIns)[0]).toBe(pastCheckIn);
   });
 
   test("is due for the whole of the check-in's date", () => {
