@@ -2,7 +2,7 @@ import { createContext, useContext } from "react";
 
 export const OnboardingContext = createContext(null);
 
-/** The answers so far. They live above the steps, so that Back keeps them. */
+/** The form state. The layout holds it, so that it outlasts a step that Back unmounts. */
 export function useOnboardingDraft() {
   return useContext(OnboardingContext);
 }

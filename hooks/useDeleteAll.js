@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useDataStore } from "../context/DataContext";
 import { useServices } from "../context/ServicesContext";
-import { normalizeText } from "../utils/text";
 import { useTask } from "./useTask";
 
 export const CONFIRMATION_WORD = "DELETE";
@@ -20,7 +19,7 @@ export function useDeleteAll() {
   return {
     typedText,
     setTypedText,
-    isConfirmed: normalizeText(typedText) === normalizeText(CONFIRMATION_WORD),
+    isConfirmed: typedText.normalize("NFKC").trim() === CONFIRMATION_WORD,
     isDeleting: isRunning,
     error,
     deleteAll: () => runTask(deleteFilesAndData),

@@ -1,5 +1,7 @@
 import { useState } from "react";
-import { useCollection } from "../context/DataContext";
+import { SAVE_ERROR_MESSAGE } from "../constants/errorMessages";
+import { useCollection, useDataStore } from "../context/DataContext";
+import { useShowToast } from "../context/ToastContext";
 import { createId } from "../utils/records";
 import { collapseSpaces } from "../utils/text";
 import { appendDistraction, sortDistractions } from "../utils/urge";
@@ -8,17 +10,20 @@ import { useUpdateData } from "./useUpdateData";
 
 export function useDistractions() {
   const items = sortDistractions(useCollection("distractionItems"));
+  const dataStore = useDataStore();
+  const showToast = useShowToast();
   const updateData = useUpdateData();
-  const { runTask } = useTask();
+  const { runTask } = useTask(() => showToast(SAVE_ERROR_MESSAGE));
   const [typedText, setTypedText] = useState("");
 
+  /** Resolves to true if this call saved the item. */
   function addTypedItem() {
     const item = { id: createId(), text: collapseSpaces(typedText) };
-    runTask(async () => {
-      const isSaved = await updateData((data) => ({
+    return runTask(async () => {
+      await dataStore.update((data) => ({
         distractionItems: appendDistraction(data.distractionItems, item),
       }));
-      if (isSaved) setTypedText("");
+      setTypedText("");
     });
   }
 

@@ -1,8 +1,13 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { advanceTime } from "./renderApp";
 
 export function getButton(name) {
   return screen.getByRole("button", { name });
+}
+
+export function getTab(name) {
+  return screen.getByRole(Platform.select({ ios: "button", android: "tab" }), { name });
 }
 
 export function queryButton(name) {
@@ -23,7 +28,7 @@ export async function pressButtons(...names) {
 }
 
 export async function pressTabs(...names) {
-  for (const name of names) await pressControl("tab", name);
+  for (const name of names) await pressElement(getTab(name));
 }
 
 /** Replaces the text of the field with `label`, then blurs it. */

@@ -22,7 +22,7 @@ export async function saveCheckIn(moodName) {
 
 /** Advances from the breathing step to "Did the urge pass?", given at most one reason. */
 export function completeUrgeSteps() {
-  return pressButtons("Skip breathing", "Continue", "Continue", "Continue");
+  return pressUrgeButtons("Skip breathing", "Continue", "Continue", "Continue");
 }
 
 /** On the import screen, picks a file whose content is `text` from the `files` service. */
@@ -41,4 +41,12 @@ export async function deleteAllData() {
 export async function waitForCelebration() {
   await advanceTime(1000);
   return screen.queryByTestId("celebration-dialog", { includeHiddenElements: true });
+}
+
+/** Waits before each press, because the urge flow ignores the second tap of a double tap. */
+export async function pressUrgeButtons(...names) {
+  for (const name of names) {
+    await advanceTime(400);
+    await pressButtons(name);
+  }
 }

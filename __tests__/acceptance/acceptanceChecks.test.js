@@ -16,6 +16,7 @@ import {
 } from "../../test/userActions";
 import {
   completeUrgeSteps,
+  pressUrgeButtons,
   deleteAllData,
   saveCheckIn,
   submitOnboarding,
@@ -88,7 +89,7 @@ test("6. a finished urge flow is recorded and counted in Stats", async () => {
   await pressTabs("Home");
   await pressButtons("I want to drink right now");
   await completeUrgeSteps();
-  await pressButtons("Yes, it passed", "Done");
+  await pressUrgeButtons("Yes, it passed", "Done");
   await pressTabs("Stats");
 
   expect(readStoredCollection(storage, "urgeEvents")).toMatchObject([

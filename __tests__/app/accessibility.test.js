@@ -7,6 +7,7 @@ import { listAccessibilityViolations } from "../../test/accessibilityAudit";
 import { buildCheckIn, buildProfile, buildStreaks, getTimestampDaysAgo } from "../../test/builders";
 import { advanceTime, renderApp, renderFreeApp, renderPremiumApp } from "../../test/renderApp";
 import { adjustUrge, fillField, pressButtons, pressTabs } from "../../test/userActions";
+import { pressUrgeButtons } from "../../test/userFlows";
 
 const ROUTE_PATHS = fs
   .readdirSync("app", { recursive: true })
@@ -96,7 +97,7 @@ test.each(["Yes, it passed", "No, not yet"])(
       "Continue",
       answer,
     ]) {
-      await pressButtons(name);
+      await pressUrgeButtons(name);
       expect(listAccessibilityViolations()).toEqual([]);
     }
   },

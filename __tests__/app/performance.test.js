@@ -2,7 +2,7 @@ import dayjs from "dayjs";
 import { screen } from "expo-router/testing-library";
 import { buildCheckIn, buildStreaks, getTimestampDaysAgo } from "../../test/builders";
 import { advanceTime, renderFreeApp, renderPremiumApp } from "../../test/renderApp";
-import { pressTabs } from "../../test/userActions";
+import { getTab, pressTabs } from "../../test/userActions";
 import { listRecentDates } from "../../utils/dateKeys";
 
 const TAB_NAMES = ["Milestones", "Stats", "Motivation", "Settings", "Home"];
@@ -48,7 +48,7 @@ describe("with every tab mounted", () => {
     const previousElements = new Set(listHostElements());
     await pressTabs(...TAB_NAMES, ...TAB_NAMES);
 
-    const tabElements = listHostElements(screen.getByRole("tab", { name: "Home" }));
+    const tabElements = listHostElements(getTab("Home"));
     const mountedElements = listHostElements().filter(
       (element) => !previousElements.has(element) && !tabElements.includes(element),
     );

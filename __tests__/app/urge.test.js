@@ -10,7 +10,7 @@ import {
   renderPremiumApp,
 } from "../../test/renderApp";
 import { fillField, getButton, pressButtons, pressControl } from "../../test/userActions";
-import { completeUrgeSteps } from "../../test/userFlows";
+import { completeUrgeSteps, pressUrgeButtons } from "../../test/userFlows";
 
 function renderUrgeFlow(collections) {
   return renderPremiumApp("/urge", collections);
@@ -66,7 +66,7 @@ describe("breathing", () => {
 
 test("the second step shows one of the bundled messages", async () => {
   await renderUrgeFlow();
-  await pressButtons("Skip breathing");
+  await pressUrgeButtons("Skip breathing");
   expect(messages.filter(({ text }) => screen.queryByText(text))).toHaveLength(1);
 });
 
@@ -74,7 +74,7 @@ describe("a distraction", () => {
   async function renderDistractions() {
     const distractionItems = [{ id: "tea", text: "Make tea", order: 0 }];
     const services = await renderUrgeFlow({ distractionItems });
-    await pressButtons("Skip breathing", "Continue");
+    await pressUrgeButtons("Skip breathing", "Continue");
     return services;
   }
 
@@ -86,14 +86,31 @@ describe("a distraction", () => {
 
   test("can be added", async () => {
     const { storage } = await renderDistractions();
-    await fillField("Your own distraction", "Call Ana");
+    await fillField("Your own distraction", "Call a friend");
     await pressButtons("Add");
 
-    expect(screen.getByRole("checkbox", { name: "Call Ana" })).toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Call a friend" })).toBeOnTheScreen();
     expect(readStoredCollection(storage, "distractionItems")[1]).toMatchObject({
-      text: "Call Ana",
+      text: "Call a friend",
       order: 1,
     });
+  });
+
+  test("stays typed when Continue cannot save it", async () => {
+    const { storage } = await renderDistractions();
+    await fillField("Your own distraction", "Call a friend");
+    storage.shouldFailWrite = () => true;
+    await pressUrgeButtons("Continue");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t save/);
+    expect(screen.getByLabelText("Your own distraction")).toHaveDisplayValue("Call a friend");
+  });
+
+  test("that is typed makes Close ask first", async () => {
+    await renderDistractions();
+    await fillField("Your own distraction", "Call a friend");
+    await pressButtons("Close");
+    expect(getButton("Keep editing")).toBeOnTheScreen();
   });
 
   test("can be removed", async () => {
@@ -108,17 +125,17 @@ describe("a distraction", () => {
 describe("the reasons step", () => {
   test("shows one reason a card", async () => {
     await renderUrgeFlow({ profile: buildProfile({ reasons: ["My daughter", "Sleep"] }) });
-    await pressButtons("Skip breathing", "Continue", "Continue");
+    await pressUrgeButtons("Skip breathing", "Continue", "Continue");
     expect(screen.getByText("My daughter")).toBeOnTheScreen();
     expect(screen.queryByText("Sleep")).not.toBeOnTheScreen();
 
-    await pressButtons("Next reason");
+    await pressUrgeButtons("Next reason");
     expect(screen.getByText("Sleep")).toBeOnTheScreen();
   });
 
   test("lets a user without reasons write one and return", async () => {
     await renderUrgeFlow();
-    await pressButtons("Skip breathing", "Continue", "Continue", "Write one now");
+    await pressUrgeButtons("Skip breathing", "Continue", "Continue", "Write one now");
     await fillField("Reason 1", "Sleep");
     await pressButtons("Save");
 
@@ -129,7 +146,7 @@ describe("the reasons step", () => {
 
 test("leaving early records the steps advanced past, a skipped one included", async () => {
   const { storage } = await renderUrgeFlow();
-  await pressButtons("Skip breathing", "Continue", "Close");
+  await pressUrgeButtons("Skip breathing", "Continue", "Close");
 
   expect(screen).toHavePathname("/");
   expect(readStoredCollection(storage, "urgeEvents")).toMatchObject([
@@ -137,11 +154,18 @@ test("leaving early records the steps advanced past, a skipped one included", as
   ]);
 });
 
+test("a double tap on the last step does not answer the question", async () => {
+  const { storage } = await renderUrgeFlow();
+  await completeUrgeSteps();
+  await pressButtons("Yes, it passed");
+  expect(readStoredCollection(storage, "urgeEvents")).toMatchObject([{ passed: null }]);
+});
+
 describe('the answer "no"', () => {
   async function renderOngoingUrge() {
     const services = await renderUrgeFlow();
     await completeUrgeSteps();
-    await pressButtons("No, not yet");
+    await pressUrgeButtons("No, not yet");
     return services;
   }
 
@@ -152,15 +176,21 @@ describe('the answer "no"', () => {
     ]);
     expect(getButton("Talk to someone now")).toBeOnTheScreen();
 
-    await pressButtons("Log a check-in");
+    await pressUrgeButtons("Log a check-in");
     expect(screen).toHavePathname("/check-in");
+  });
+
+  test("is kept when the user leaves the next round early", async () => {
+    const { storage } = await renderOngoingUrge();
+    await pressUrgeButtons("Go another round", "Close");
+    expect(readStoredCollection(storage, "urgeEvents")).toMatchObject([{ passed: false }]);
   });
 
   test("offers another round, which belongs to the same urge event", async () => {
     const { storage } = await renderOngoingUrge();
-    await pressButtons("Go another round");
+    await pressUrgeButtons("Go another round");
     await completeUrgeSteps();
-    await pressButtons("Yes, it passed");
+    await pressUrgeButtons("Yes, it passed");
     expect(readStoredCollection(storage, "urgeEvents")).toMatchObject([
       { stepsCompleted: 4, passed: true },
     ]);
@@ -173,6 +203,6 @@ test("expiry does not interrupt a flow in progress, and locks the next one", asy
   });
   await advanceSeconds(2);
   await completeUrgeSteps();
-  await pressButtons("Yes, it passed", "Done", "I want to drink right now");
+  await pressUrgeButtons("Yes, it passed", "Done", "I want to drink right now");
   expect(getButton("See Premium")).toBeOnTheScreen();
 });

@@ -3,14 +3,27 @@ import { MAX_LENGTHS } from "../../constants/limits";
 import { useServices } from "../../context/ServicesContext";
 import { spacing } from "../../design";
 import { useDistractions } from "../../hooks/useDistractions";
+import { useEditor } from "../../hooks/useEditor";
 import { toggleItem } from "../../utils/arrays";
 import { getLengthError } from "../../utils/text";
-import { AddItemField, Button, CheckRow, CircleButton, Column, ListGroup, Row, Text } from "../ui";
+import {
+  AddItemField,
+  Button,
+  CheckRow,
+  CircleButton,
+  Column,
+  DiscardDialog,
+  ListGroup,
+  Row,
+  Text,
+} from "../ui";
 import { UrgeScreen } from "./UrgeScreen";
 
 export function DistractionsStep({ onComplete }) {
   const { haptics } = useServices();
   const { items, typedText, setTypedText, addTypedItem, removeItem } = useDistractions();
+  const hasTypedText = typedText.trim() !== "";
+  const editor = useEditor(hasTypedText);
   const [checkedIds, setCheckedIds] = useState([]);
   const [isEditing, setIsEditing] = useState(false);
 
@@ -19,9 +32,8 @@ export function DistractionsStep({ onComplete }) {
     setCheckedIds(toggleItem(checkedIds, id));
   }
 
-  function addTypedItemAndComplete() {
-    if (typedText.trim() !== "") addTypedItem();
-    onComplete();
+  async function addTypedItemAndComplete() {
+    if (!hasTypedText || (await addTypedItem())) onComplete();
   }
 
   const isTooLong = getLengthError(typedText, MAX_LENGTHS.distraction) !== null;
@@ -75,6 +87,7 @@ export function DistractionsStep({ onComplete }) {
           />
         )}
       </Column>
+      <DiscardDialog editor={editor} />
     </UrgeScreen>
   );
 }

@@ -11,6 +11,7 @@ export function MessageStep({ onComplete }) {
   return (
     <UrgeScreen
       stepNumber={2}
+      announcement={messages[messageIndex].text}
       title="Read this slowly."
       subtitle="There’s no hurry."
       actions={<Button label="Continue" onPress={onComplete} />}

@@ -16,7 +16,13 @@ export function ReasonsStep({ onComplete }) {
     );
 
   return (
-    <UrgeScreen stepNumber={4} title="Remember why." subtitle="In your own words." actions={action}>
+    <UrgeScreen
+      stepNumber={4}
+      announcement={reasons[reasonIndex]}
+      title="Remember why."
+      subtitle="In your own words."
+      actions={action}
+    >
       {reasons.length > 0 ? (
         <TextCard
           icon="heart"

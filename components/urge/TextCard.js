@@ -1,11 +1,9 @@
 import { radius } from "../../design";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { Card, FadeIn, IconDisc, Text } from "../ui";
 
 const LONG_TEXT_LENGTH = 90;
 
 export function TextCard({ icon, text, caption }) {
-  useAnnouncement(text);
   return (
     <FadeIn key={text}>
       <Card

@@ -4,6 +4,7 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { CenteredSunriseHero } from "../artwork/CenteredSunriseHero";
 import { SupportButton } from "../support/SupportButton";
 import { Button, CircleButton, Column, Heading, Screen } from "../ui";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 function OutcomeScreen({ title, subtitle, sunPercent, children }) {
   const goBack = useGoBack();
@@ -16,7 +17,7 @@ function OutcomeScreen({ title, subtitle, sunPercent, children }) {
       </Column>
     </CenteredSunriseHero>
   );
-  return <Screen hero={hero} footer={<Column gap="sm">{children}</Column>} />;
+  return <Screen hero={hero} footer={<DoubleTapGuard>{children}</DoubleTapGuard>} />;
 }
 
 function CheckInButton({ variant }) {

@@ -4,11 +4,19 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useGoBack } from "../../hooks/useGoBack";
 import { SupportButton } from "../support/SupportButton";
 import { CircleButton, FadeIn, Heading, Screen, StepHeader } from "../ui";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 
 /** The frame of each urge step, which links to Support below its `actions`. */
-export function UrgeScreen({ stepNumber, title, subtitle, actions, children }) {
+export function UrgeScreen({
+  stepNumber,
+  title,
+  subtitle,
+  announcement = title,
+  actions,
+  children,
+}) {
   const goBack = useGoBack();
-  useAnnouncement(title);
+  useAnnouncement(announcement);
   const closeButton = <CircleButton icon="x" label="Close" onPress={goBack} />;
   const header = (
     <StepHeader
@@ -19,7 +27,7 @@ export function UrgeScreen({ stepNumber, title, subtitle, actions, children }) {
   );
   const footer = (
     <>
-      {actions}
+      <DoubleTapGuard>{actions}</DoubleTapGuard>
       <SupportButton variant="plain" />
     </>
   );
