@@ -12,7 +12,8 @@ const FONTS = {
   "Fraunces-SemiBold": require("./assets/fonts/Fraunces-SemiBold.ttf"),
 };
 
-const routeContext = require.context("./app");
+// One element for every render: ExpoRoot remounts every screen when it renders again.
+const routerElement = <ExpoRoot context={require.context("./app")} />;
 
 SplashScreen.preventAutoHideAsync();
 
@@ -25,7 +26,7 @@ function Routes() {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return isReady ? <ExpoRoot context={routeContext} /> : null;
+  return isReady ? routerElement : null;
 }
 
 /** The root of both entry points. `children` are drawn over the routes. */
