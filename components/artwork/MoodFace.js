@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { Circle, Path, Svg } from "react-native-svg";
 import { fixedColors } from "../../design";
@@ -10,7 +11,7 @@ const MOUTH_PATHS = {
   5: "M16 27.5Q24 40 32 27.5Z",
 };
 
-export function MoodFace({ mood, size }) {
+export const MoodFace = memo(function MoodFace({ mood, size }) {
   const { foreground, moods } = fixedColors;
   return (
     <View aria-hidden>
@@ -29,4 +30,4 @@ export function MoodFace({ mood, size }) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppTheme } from "../../context/ThemeContext";
 import { layout, radius, spacing } from "../../design";
@@ -10,6 +11,29 @@ export const TABS = [
   { name: "motivation", label: "Motivation", icon: "sparkles" },
   { name: "settings", label: "Settings", icon: "settings" },
 ];
+
+const Tab = memo(function Tab({ name, label, icon, isActive, navigation }) {
+  const { colors } = useAppTheme();
+  const color = isActive ? "accent" : "textMuted";
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      testID={`tab-${label.toLowerCase()}`}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      {isActive && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
+      <Icon name={icon} color={color} size={24} />
+      <ShrinkToFit>
+        <Text variant="tab" color={color}>
+          {label}
+        </Text>
+      </ShrinkToFit>
+    </Touchable>
+  );
+});
 
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useAppTheme();
@@ -24,29 +48,9 @@ export function TabBar({ state, navigation, insets }) {
   return (
     <View style={barStyle}>
       <Row role="tablist" style={styles.tabs}>
-        {TABS.map(({ name, label, icon }) => {
-          const isActive = name === activeName;
-          const color = isActive ? "accent" : "textMuted";
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-label={label}
-              aria-selected={isActive}
-              testID={`tab-${label.toLowerCase()}`}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              {isActive && <View style={[styles.marker, { backgroundColor: colors.accent }]} />}
-              <Icon name={icon} color={color} size={24} />
-              <ShrinkToFit>
-                <Text variant="tab" color={color}>
-                  {label}
-                </Text>
-              </ShrinkToFit>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.name} isActive={tab.name === activeName} navigation={navigation} {...tab} />
+        ))}
       </Row>
     </View>
   );

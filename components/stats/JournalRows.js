@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { MOOD_LABELS } from "../../constants/checkIn";
 import { useFormatter } from "../../context/TimeContext";
@@ -17,7 +18,7 @@ export function JournalMonthHeading({ monthKey }) {
   );
 }
 
-export function JournalEntry({ checkIn }) {
+export const JournalEntry = memo(function JournalEntry({ checkIn }) {
   const { formatDay } = useFormatter();
   const { date, mood, urge, tags, gratitude } = checkIn;
   const labelParts = [
@@ -40,7 +41,7 @@ export function JournalEntry({ checkIn }) {
       </Touchable>
     </ContentColumn>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.md },

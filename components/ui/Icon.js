@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useAppTheme } from "../../context/ThemeContext";
 import { radius } from "../../design";
@@ -5,7 +6,7 @@ import { Column } from "./Flex";
 import { ICONS } from "./icons";
 
 /** Decorative: the control or text beside it carries the name. */
-export function Icon({ name, color = "accent", size = 20, filled }) {
+export const Icon = memo(function Icon({ name, color = "accent", size = 20, filled }) {
   const { colors } = useAppTheme();
   const Glyph = ICONS[name];
   return (
@@ -13,7 +14,7 @@ export function Icon({ name, color = "accent", size = 20, filled }) {
       <Glyph color={colors[color]} fill={filled ? colors[color] : "none"} size={size} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted disc. `tone` is "accent" or "success". */
 export function IconDisc({ name, tone = "accent", size = 44 }) {
