@@ -71,6 +71,6 @@ export const palettes = {
 /** Colours that are the same in every palette. */
 export const fixedColors = {
   foreground: "#33201A",
-  backdrop: "rgba(10, 5, 8, 0.6)",
+  backdrop: "rgba(22, 8, 12, 0.6)",
   moods: { 1: "#B7AEE0", 2: "#A5C8E8", 3: "#F2D9A0", 4: "#FFC477", 5: "#FFA377" },
 };

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from "react-native";
 import { layout, spacing } from "../design";
+import { useWindowClass } from "./useWindowClass";
 
 export function useGutter() {
-  const { width } = useWindowDimensions();
-  return width < layout.narrowBreakpoint ? spacing.lg : spacing.xl;
+  return useWindowClass().isNarrow ? spacing.lg : spacing.xl;
 }
 
 /** The width between the gutters of a screen. */

@@ -34,7 +34,7 @@ export function BaselineFields({ form }) {
   return (
     <>
       <DrinksStepper onStep={form.stepDrinks} {...form.drinksProps} />
-      <Row wrap gap="md" align="flex-start">
+      <Row gap="md" align="flex-start">
         <TextField
           label="Cost per drink"
           placeholder="Price"
@@ -60,4 +60,4 @@ export function BaselineFields({ form }) {
   );
 }
 
-const styles = StyleSheet.create({ halfField: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" } });
+const styles = StyleSheet.create({ halfField: { flexGrow: 1, flexBasis: 0 } });

@@ -10,8 +10,10 @@ export function PaywallLinks({ canRestore, onRestore }) {
     <Row wrap justify="center" style={styles.links}>
       <Button variant="link" label="Restore purchases" disabled={!canRestore} onPress={onRestore} />
       <Button variant="link" label="Manage subscription" onPress={openSubscriptionPage} />
-      <Button variant="plain" label="Terms" onPress={() => router.navigate("/terms")} />
-      <Button variant="plain" label="Privacy" onPress={() => router.navigate("/privacy")} />
+      <Row gap="xxl">
+        <Button variant="plain" label="Terms" onPress={() => router.navigate("/terms")} />
+        <Button variant="plain" label="Privacy" onPress={() => router.navigate("/privacy")} />
+      </Row>
     </Row>
   );
 }

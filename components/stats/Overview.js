@@ -1,7 +1,7 @@
-import { StyleSheet } from "react-native";
 import { useCollection } from "../../context/DataContext";
 import { spacing } from "../../design";
 import { useFigures } from "../../hooks/useFigures";
+import { useContentWidth } from "../../hooks/useGutter";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { MetricTile, Row } from "../ui";
 import { CalendarCard } from "./CalendarCard";
@@ -10,6 +10,8 @@ import { PastStreaks } from "./PastStreaks";
 export function Overview() {
   const figures = useFigures(useCollection("streaks"));
   const { isNarrow } = useWindowClass();
+  const halfWidth = Math.floor((useContentWidth() - spacing.sm) / 2);
+  const tileStyle = { minWidth: halfWidth, paddingRight: spacing.sm };
   const metrics = [
     { testID: "total-days", label: "total days", getText: figures.formatTotalDays },
     { testID: "longest-streak", label: "longest streak", getText: figures.formatLongestDays },
@@ -28,7 +30,7 @@ export function Overview() {
           <MetricTile
             key={metric.testID}
             variant={isNarrow ? "quote" : "figure"}
-            style={styles.tile}
+            style={tileStyle}
             {...metric}
           />
         ))}
@@ -38,5 +40,3 @@ export function Overview() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ tile: { minWidth: "48.5%", paddingRight: spacing.sm } });

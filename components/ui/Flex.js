@@ -4,7 +4,7 @@ import { createSpacingStyles } from "./spacingStyles";
 const gapStyles = createSpacingStyles("gap");
 
 /** `gap` is a spacing token. `grow` fills the remaining space of the parent. */
-export function Column({ gap = "none", align, justify, grow, style, ...props }) {
+export function Column({ gap, align, justify, grow, style, ...props }) {
   const alignmentStyle = { alignItems: align, justifyContent: justify };
   return <View style={[gapStyles[gap], alignmentStyle, grow && styles.grow, style]} {...props} />;
 }

@@ -16,7 +16,7 @@ const entitlement = buildEntitlement();
 
 function createText(length) {
   const sentence = "A long walk by the river before anyone else was up, and coffee on the step. ";
-  return sentence.repeat(7).slice(0, length);
+  return `${sentence.repeat(7).slice(0, length - 1)}.`;
 }
 
 /** A premium user with one streak of `dayCount` days. */
