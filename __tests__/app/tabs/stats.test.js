@@ -91,7 +91,7 @@ describe("the journal", () => {
   const CHECK_INS = [
     buildCheckIn("2026-05-02", { gratitude: "A long walk" }),
     buildCheckIn("2026-04-28", { tags: ["Stress"] }),
-    buildCheckIn("2026-05-19", { gratitude: "Tea with Ana" }),
+    buildCheckIn("2026-05-19", { gratitude: "Tea with a friend" }),
   ];
 
   async function renderJournal(checkIns = CHECK_INS) {
