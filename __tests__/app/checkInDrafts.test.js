@@ -8,12 +8,16 @@ import { fillField, pressButtons, pressControl, queryButton } from "../../test/u
 const NOTE_LABEL = "One thing you’re grateful for";
 
 /** Relaunches on a copy of the storage, because a terminated app runs no unmount effects. */
+async function terminateInBackground(storage) {
+  await setAppState("background");
+  return relaunchApp(createFakeStorage(Object.fromEntries(storage.values)));
+}
+
 async function terminateWhileWriting(note) {
   const { storage } = await renderFreeApp("/check-in");
   await pressControl("radio", "Good");
   await fillField(NOTE_LABEL, note);
-  await setAppState("background");
-  return relaunchApp(createFakeStorage(Object.fromEntries(storage.values)));
+  return terminateInBackground(storage);
 }
 
 test.each([
@@ -25,6 +29,16 @@ test.each([
 
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(note);
   expect(screen.getByRole("radio", { name: "Good" })).toBeChecked();
+});
+
+test("a restored draft shows its typed trigger", async () => {
+  const { storage } = await renderFreeApp("/check-in");
+  await pressButtons("Your own");
+  await fillField("Your own trigger", "Payd");
+  await terminateInBackground(storage);
+  await pressButtons("Finish your check-in, Today");
+
+  expect(screen.getByLabelText("Your own trigger")).toHaveDisplayValue("Payd");
 });
 
 test("a draft is not a journal entry", async () => {

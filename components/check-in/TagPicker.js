@@ -8,7 +8,7 @@ export function TagPicker({ draft, onChange }) {
     draft,
     onChange,
   );
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useState(draft.typedTag !== "");
 
   async function addTagAndClose() {
     if (await addTypedTag()) setIsEditing(false);
