@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { MomentFields } from "../components/forms/MomentFields";
-import { PreservedTotals } from "../components/restart/PreservedTotals";
 import { Sheet } from "../components/restart/Sheet";
+import { TotalsCard } from "../components/restart/TotalsCard";
 import { WithdrawalDisclosure } from "../components/restart/WithdrawalDisclosure";
 import {
   Button,
@@ -24,7 +24,7 @@ export default function RestartRoute() {
         title="Coming back counts."
         subtitle="The counter begins again. What you built stays."
       />
-      <PreservedTotals streaks={restart.previewStreaks} />
+      <TotalsCard streaks={restart.previewStreaks} />
       <MomentFields moment={restart.slip} dateLabel="When did it happen?" />
       <TextField
         multiline

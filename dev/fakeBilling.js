@@ -3,6 +3,8 @@ import utc from "dayjs/plugin/utc";
 
 import { PRODUCT_IDS } from "../constants/billing";
 import { BillingError } from "../utils/billingError";
+import { isPremiumActive } from "../utils/entitlement";
+import { formatTimestamp } from "../utils/records";
 
 dayjs.extend(utc);
 
@@ -49,8 +51,8 @@ export function createFakeBilling({
       expiresAt = null,
     } = (await entitlementPromise) ?? {};
     const now = clock.getNow();
-    const checkedAt = new Date(now).toISOString();
-    const isActive = premium && (expiresAt === null || now < Date.parse(expiresAt));
+    const checkedAt = formatTimestamp(now);
+    const isActive = isPremiumActive({ premium, expiresAt }, now);
     return isActive
       ? { premium: true, productId, expiresAt, checkedAt }
       : { premium: false, productId: null, expiresAt: null, checkedAt };

@@ -6,7 +6,8 @@ import { useShowToast } from "../context/ToastContext";
 import { countWholeDays } from "../utils/duration";
 import { isGoalNewlyReached, recordGoalReached } from "../utils/goal";
 import { addReachedUnlocks } from "../utils/milestones";
-import { findActiveStreak, getActiveDuration } from "../utils/streaks";
+import { findActiveStreak } from "../utils/streaks";
+import { useActiveDuration } from "./useActiveDuration";
 
 const FAILURE_MESSAGE =
   "Morrow couldn’t save your latest milestone and will try again. Check that your phone has free space.";
@@ -20,7 +21,7 @@ export function useProgressRecorder() {
   const streaks = useCollection("streaks");
   const profile = useCollection("profile");
   const goals = useCollection("goals");
-  const wholeDays = useTimeValue((now) => countWholeDays(getActiveDuration(streaks, now)));
+  const wholeDays = useActiveDuration(countWholeDays);
   const isGoalDue = useTimeValue((now) => isGoalNewlyReached({ goals, streaks, profile }, now));
 
   useEffect(() => {

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../constants/time";
 import { getFractionDigits } from "./currency";
 import { addDays, formatDateKey, getYear } from "./dateKeys";
 import { getDateTimeFormat, getNumberFormat } from "./locale";
+import { calculateMoneySaved } from "./savings";
 import { pluralizeNoun } from "./text";
 
 const DATE_STYLES = {
@@ -45,6 +46,10 @@ export function createFormatter({ locale, timeZone, todayKey }) {
     }).format(amount);
   }
 
+  function formatSavings(durationMs, baseline) {
+    return formatMoney(calculateMoneySaved(durationMs, baseline), baseline.currency);
+  }
+
   /** Uses the largest unit that `durationMs` fills. Pass Math.ceil for time that remains. */
   function formatDuration(durationMs, roundCount = Math.floor) {
     const minutes = roundCount(durationMs / MINUTE_MS);
@@ -70,6 +75,10 @@ export function createFormatter({ locale, timeZone, todayKey }) {
     return formatDateKey(new Date(instant), timeZone);
   }
 
+  function formatLocalDate(instant) {
+    return formatDate(getLocalDate(instant), "shortWithYear");
+  }
+
   function formatTime(instant) {
     const options = { hour: "numeric", minute: "2-digit", timeZone };
     return getDateTimeFormat(locale, options).format(new Date(instant));
@@ -91,8 +100,10 @@ export function createFormatter({ locale, timeZone, todayKey }) {
     formatDateTime,
     formatDay,
     formatDuration,
+    formatLocalDate,
     formatMoney,
     formatNumber,
+    formatSavings,
     formatTime,
     getLocalDate,
     getRelativeDayName,

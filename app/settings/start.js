@@ -1,12 +1,10 @@
 import { MomentFields } from "../../components/forms/MomentFields";
 import { TotalsCard } from "../../components/restart/TotalsCard";
 import { Column, EditorScreen, Notice, SectionHeading } from "../../components/ui";
-import { useFigures } from "../../hooks/useFigures";
 import { useStartEditor } from "../../hooks/useStartEditor";
 
 export default function ChangeStartRoute() {
   const { start, editor, previewStreaks, saveStart } = useStartEditor();
-  const figures = useFigures(previewStreaks);
   return (
     <EditorScreen
       editor={editor}
@@ -20,14 +18,7 @@ export default function ChangeStartRoute() {
       {start.error === null && (
         <Column gap="sm">
           <SectionHeading title="With this start" />
-          <TotalsCard
-            totals={[
-              { label: "days, this streak", getText: figures.formatActiveDays },
-              { label: "total days", getText: figures.formatTotalDays },
-              { label: "longest streak", getText: figures.formatLongestDays },
-              { label: "saved", getText: figures.formatTotalMoney },
-            ]}
-          />
+          <TotalsCard streaks={previewStreaks} includesActiveDays />
         </Column>
       )}
       <Notice message="This streak’s badges follow the new start. Earlier streaks and your journal stay as they are." />

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { DAY_MS } from "../../constants/time";
 import { useFormatter } from "../../context/TimeContext";
-import { calculateCaloriesAvoided, calculateMoneySaved } from "../../utils/savings";
+import { calculateCaloriesAvoided } from "../../utils/savings";
 import { Card, FadeIn, Row, ShrinkToFit, Text, TextField } from "../ui";
 import { CurrencyField } from "./CurrencyField";
 import { DrinksStepper } from "./DrinksStepper";
@@ -9,7 +9,7 @@ import { DrinksStepper } from "./DrinksStepper";
 const YEAR_MS = 365 * DAY_MS;
 
 function YearPreview({ baseline }) {
-  const { formatMoney, formatNumber } = useFormatter();
+  const { formatNumber, formatSavings } = useFormatter();
   return (
     <FadeIn>
       <Card accessible tone="successSoft" gap="xs">
@@ -17,9 +17,7 @@ function YearPreview({ baseline }) {
           A year from your start
         </Text>
         <ShrinkToFit>
-          <Text variant="figure">
-            {formatMoney(calculateMoneySaved(YEAR_MS, baseline), baseline.currency)} saved
-          </Text>
+          <Text variant="figure">{formatSavings(YEAR_MS, baseline)} saved</Text>
         </ShrinkToFit>
         <Text color="textMuted">
           and {formatNumber(calculateCaloriesAvoided(YEAR_MS, baseline))} calories avoided

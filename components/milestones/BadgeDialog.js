@@ -6,13 +6,12 @@ import { BadgeSummary } from "./BadgeSummary";
 
 function UnlockHistory({ unlocks }) {
   const streaks = useCollection("streaks");
-  const { formatDate, getLocalDate } = useFormatter();
-  const formatTimestampDate = (timestamp) => formatDate(getLocalDate(timestamp), "shortWithYear");
+  const { formatLocalDate } = useFormatter();
 
   function describeStreak(streakId) {
     const streak = streaks.find(({ id }) => id === streakId);
     if (!streak) return "In an earlier streak";
-    const startDate = formatTimestampDate(streak.startAt);
+    const startDate = formatLocalDate(streak.startAt);
     return streak.endAt === null ? "In your current streak" : `In the streak from ${startDate}`;
   }
 
@@ -21,7 +20,7 @@ function UnlockHistory({ unlocks }) {
       {[...unlocks].reverse().map(({ streakId, unlockedAt }) => (
         <Column accessible key={streakId}>
           <Text variant="bodyStrong" color="success" align="center">
-            Earned {formatTimestampDate(unlockedAt)}
+            Earned {formatLocalDate(unlockedAt)}
           </Text>
           <Text variant="label" color="textMuted" align="center">
             {describeStreak(streakId)}

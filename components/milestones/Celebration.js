@@ -5,7 +5,7 @@ import { useServices } from "../../context/ServicesContext";
 import { useFormatter } from "../../context/TimeContext";
 import { useCelebration } from "../../hooks/useCelebration";
 import { findMilestone } from "../../utils/milestones";
-import { calculateDrinksAvoided, calculateMoneySaved } from "../../utils/savings";
+import { calculateDrinksAvoided } from "../../utils/savings";
 import { Button, Card, Dialog, Text } from "../ui";
 import { BadgeSummary } from "./BadgeSummary";
 import { Confetti } from "./Confetti";
@@ -13,9 +13,9 @@ import { Confetti } from "./Confetti";
 function CelebrationDialog({ milestone, onDismiss }) {
   const profile = useCollection("profile");
   const { haptics } = useServices();
-  const { formatCount, formatMoney } = useFormatter();
+  const { formatCount, formatSavings } = useFormatter();
   const durationMs = milestone.days * DAY_MS;
-  const moneyText = formatMoney(calculateMoneySaved(durationMs, profile), profile.currency);
+  const moneyText = formatSavings(durationMs, profile);
   const drinksText = formatCount(calculateDrinksAvoided(durationMs, profile), "drink");
 
   useEffect(() => {

@@ -1,10 +1,18 @@
 import { StyleSheet } from "react-native";
 import { spacing } from "../../design";
+import { useFigures } from "../../hooks/useFigures";
 import { useWindowClass } from "../../hooks/useWindowClass";
 import { Card, Column, LiveText, Row, ShrinkToFit, Text } from "../ui";
 
-/** Each of `totals` is `{ label, getText }`. */
-export function TotalsCard({ totals }) {
+/** The totals of `streaks`. `includesActiveDays` puts the current streak's count first. */
+export function TotalsCard({ streaks, includesActiveDays }) {
+  const figures = useFigures(streaks);
+  const totals = [
+    includesActiveDays && { label: "days, this streak", getText: figures.formatActiveDays },
+    { label: "total days", getText: figures.formatTotalDays },
+    { label: "longest streak", getText: figures.formatLongestDays },
+    { label: "saved", getText: figures.formatTotalMoney },
+  ].filter(Boolean);
   const variant = useWindowClass().isNarrow ? "quote" : "figure";
   return (
     <Card tone="successSoft" padding="md">

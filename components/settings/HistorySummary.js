@@ -5,13 +5,10 @@ import { findActiveStreak } from "../../utils/streaks";
 import { ListGroup, Row, Text } from "../ui";
 
 export function HistorySummary({ title, streaks, checkIns }) {
-  const { formatDate, formatNumber, getLocalDate } = useFormatter();
+  const { formatDate, formatLocalDate, formatNumber } = useFormatter();
   const lastDate = checkIns.reduce((latest, { date }) => (date > latest ? date : latest), "");
   const valuesByLabel = {
-    "Current streak since": formatDate(
-      getLocalDate(findActiveStreak(streaks).startAt),
-      "shortWithYear",
-    ),
+    "Current streak since": formatLocalDate(findActiveStreak(streaks).startAt),
     "Alcohol-free days": useTimeValue(useFigures(streaks).formatTotalDays),
     "Check-ins": formatNumber(checkIns.length),
     "Latest check-in": lastDate ? formatDate(lastDate, "shortWithYear") : "None",

@@ -9,7 +9,7 @@ import { LinkRow } from "./LinkRow";
 export function JourneyGroup() {
   const { drinksPerDay, costPerDrink, currency, reasons } = useCollection("profile");
   const streaks = useCollection("streaks");
-  const { formatDate, formatMoney, formatNumber, getLocalDate } = useFormatter();
+  const { formatLocalDate, formatMoney, formatNumber } = useFormatter();
   const [isConfirmingUndo, setIsConfirmingUndo] = useState(false);
 
   return (
@@ -18,7 +18,7 @@ export function JourneyGroup() {
         <LinkRow
           icon="calendar"
           label="Change start"
-          value={formatDate(getLocalDate(findActiveStreak(streaks).startAt), "shortWithYear")}
+          value={formatLocalDate(findActiveStreak(streaks).startAt)}
           href="/settings/start"
         />
         <LinkRow

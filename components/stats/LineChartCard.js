@@ -46,14 +46,12 @@ export function LineChartCard({ field, days, checkIns }) {
             interpolateMissingValues={false}
             extrapolateMissingValues={false}
             maxValue={CHART_HEIGHT}
-            noOfSections={2}
             width={plotWidth}
             height={CHART_HEIGHT}
             spacing={dayWidth}
             initialSpacing={dayWidth / 2}
             endSpacing={0}
             disableScroll
-            overflowBottom={8}
             color={colors[color]}
             thickness={days.length > 30 ? 1.5 : 2.5}
             strokeLinecap="round"

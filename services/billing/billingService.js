@@ -1,4 +1,5 @@
 import { BillingError } from "../../utils/billingError";
+import { formatTimestamp } from "../../utils/records";
 import { isPremiumProductId, PREMIUM_PRODUCT_IDS } from "./products";
 import { shareConcurrentCalls } from "./shareConcurrentCalls";
 
@@ -20,10 +21,10 @@ export function createBillingService({ adapter, clock, connectivity }) {
   }
 
   function issueEntitlement({ status, productId, expirationTime }) {
-    const checkedAt = new Date(clock.getNow()).toISOString();
+    const checkedAt = formatTimestamp(clock.getNow());
     if (status !== "active") return { premium: false, productId: null, expiresAt: null, checkedAt };
     grantCount += 1;
-    const expiresAt = new Date(expirationTime).toISOString();
+    const expiresAt = formatTimestamp(expirationTime);
     return { premium: true, productId, expiresAt, checkedAt };
   }
 
